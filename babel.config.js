@@ -1,0 +1,12 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+  env: {
+    // Jest runs CommonJS, where `import()` has to become `require`.
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
+};
