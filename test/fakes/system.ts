@@ -1,0 +1,15 @@
+import type {System} from '../../src/types/services';
+import {createListeners} from './listeners';
+
+export class FakeSystem implements System {
+  timesSettingsOpened = 0;
+  private returns = createListeners();
+
+  async openSettings() {
+    this.timesSettingsOpened += 1;
+  }
+
+  onForeground = this.returns.add;
+
+  returnToApp = this.returns.notify;
+}
