@@ -1,0 +1,43 @@
+import {v4 as newId} from 'uuid';
+import {createStore} from 'zustand/vanilla';
+import type {StoreApi} from 'zustand/vanilla';
+import {dayAt} from '../domain/days';
+import type {Household, Table} from '../types/household';
+import type {Day} from '../types/records';
+import type {Services} from '../types/services';
+import {defaultSettings} from '../types/settings';
+import type {Settings} from '../types/settings';
+import {createWriteQueue} from './saving/writeQueue';
+import type {WriteQueue} from './saving/writeQueue';
+
+export interface AppState {
+  /** `tooNew`: a later version of the app wrote the stored data. */
+  status: 'loading' | 'ready' | 'failed' | 'tooNew';
+  today: Day;
+  settings: Settings;
+  households: Table<Household>;
+  isSaveFailing: boolean;
+  /** Where the copies of unreadable values are kept. */
+  damagedKeys: string[];
+}
+
+/** Actions are plain functions that take this as their first argument. */
+export interface AppStore extends StoreApi<AppState> {
+  services: Services;
+  writes: WriteQueue;
+}
+
+export function createAppStore(services: Services): AppStore {
+  const store = createStore<AppState>(() => ({
+    status: 'loading',
+    today: dayAt(services.clock.now()),
+    settings: defaultSettings(newId()),
+    households: new Map(),
+    isSaveFailing: false,
+    damagedKeys: [],
+  }));
+  const writes = createWriteQueue(services.storage, isSaveFailing =>
+    store.setState({isSaveFailing}),
+  );
+  return {...store, services, writes};
+}

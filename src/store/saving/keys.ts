@@ -1,0 +1,40 @@
+export const FORMAT_KEY = 'format';
+export const SETTINGS_KEY = 'settings';
+
+const HOUSEHOLDS = 'household';
+const DAMAGED = '#damaged-';
+
+/** Every key of a household starts with this. */
+export function householdPrefix(householdId: string): string {
+  return `${HOUSEHOLDS}/${householdId}/`;
+}
+
+/** The household that a key belongs to, if any. */
+export function householdIdIn(key: string): string | undefined {
+  const parts = key.split('/', 2);
+  return parts[0] === HOUSEHOLDS ? parts[1] : undefined;
+}
+
+/** A household exists while this key does. Its other keys go when it is gone. */
+export function listingKey(householdId: string): string {
+  return `${householdPrefix(householdId)}listed`;
+}
+
+/** Followed by an id. Holds the record, or `null` once the id is deleted. */
+export function recordPrefix(householdId: string): string {
+  return `${householdPrefix(householdId)}record/`;
+}
+
+/** Followed by `<room id>/<page number>`. Holds that page's events. */
+export function logPrefix(householdId: string): string {
+  return `${householdPrefix(householdId)}log/`;
+}
+
+/** Where the copy of an unreadable value is kept. */
+export function damagedKey(key: string, fingerprint: string): string {
+  return `${key}${DAMAGED}${fingerprint}`;
+}
+
+export function isDamagedKey(key: string): boolean {
+  return key.includes(DAMAGED);
+}

@@ -1,0 +1,92 @@
+import type {Day, Money} from '../types/records';
+import type {DeviceLocale} from '../types/services';
+import {memoize} from './memoize';
+import {decimalsOf, MONEY_SCALE} from './money';
+
+/** Numbers, prices and dates as the phone's locale writes them. */
+export interface Format {
+  /** "1.5", with at most `decimals` decimals. */
+  number(value: number, decimals?: number): string;
+  /** "$8.49" */
+  price(amount: Money, currency: string): string;
+  /** "$0.633": one more decimal where needed, as rolls differ by less than a cent. */
+  unitPrice(amount: Money, currency: string): string;
+  /** "Jan 17" */
+  shortDay(day: Day): string;
+  /** "Sun, Jan 17", or "Jan 17, 2028" outside today's year. */
+  day(day: Day, today: Day): string;
+  /** "Sunday, January 17, 2027" */
+  fullDay(day: Day): string;
+  /** "Jan" */
+  shortMonth(day: Day): string;
+  /** "January 2027" */
+  month(day: Day): string;
+  /** "Sun" */
+  weekday(day: Day): string;
+  /** "9:00 PM" or "21:00" */
+  time(instant: number): string;
+}
+
+export const formatFor = memoize((locale: DeviceLocale): Format => {
+  const numbers = reusing(
+    (options: Intl.NumberFormatOptions) =>
+      new Intl.NumberFormat(locale.tag, options),
+  );
+  const dates = reusing(
+    (options: Intl.DateTimeFormatOptions) =>
+      // A formatter keeps the zone that it was made in, so all of them use UTC.
+      new Intl.DateTimeFormat(locale.tag, {...options, timeZone: 'UTC'}),
+  );
+  const dayText = (day: Day, options: Intl.DateTimeFormatOptions): string =>
+    dates(options).format(Date.parse(day));
+  const priceText = (amount: Money, currency: string, extra: number): string =>
+    numbers({
+      style: 'currency',
+      currency,
+      minimumFractionDigits: decimalsOf(currency),
+      maximumFractionDigits: decimalsOf(currency) + extra,
+    }).format(amount / MONEY_SCALE);
+
+  return {
+    number: (value, decimals = 1) =>
+      numbers({maximumFractionDigits: decimals}).format(value),
+    price: (amount, currency) => priceText(amount, currency, 0),
+    unitPrice: (amount, currency) => priceText(amount, currency, 1),
+    shortDay: day => dayText(day, {day: 'numeric', month: 'short'}),
+    day: (day, today) =>
+      day.slice(0, 4) === today.slice(0, 4)
+        ? dayText(day, {weekday: 'short', day: 'numeric', month: 'short'})
+        : dayText(day, {day: 'numeric', month: 'short', year: 'numeric'}),
+    fullDay: day =>
+      dayText(day, {
+        weekday: 'long',
+        day: 'numeric',
+        month: 'long',
+        year: 'numeric',
+      }),
+    shortMonth: day => dayText(day, {month: 'short'}),
+    month: day => dayText(day, {month: 'long', year: 'numeric'}),
+    weekday: day => dayText(day, {weekday: 'short'}),
+    time: instant => {
+      const local = new Date(instant);
+      return dates({
+        hour: 'numeric',
+        minute: '2-digit',
+        hourCycle: locale.uses24HourClock ? 'h23' : 'h12',
+      }).format(Date.UTC(1970, 0, 1, local.getHours(), local.getMinutes()));
+    },
+  };
+});
+
+/** Making an `Intl` formatter is slow on phones, so each is made once. */
+function reusing<Options, Formatter>(
+  make: (options: Options) => Formatter,
+): (options: Options) => Formatter {
+  const made = new Map<string, Formatter>();
+  return options => {
+    const key = JSON.stringify(options);
+    const formatter = made.get(key) ?? make(options);
+    made.set(key, formatter);
+    return formatter;
+  };
+}

@@ -1,0 +1,23 @@
+/** "1 pack", "2 packs". */
+export function plural(amount: number, noun: string): string {
+  return `${amount} ${noun}${amount === 1 ? '' : 's'}`;
+}
+
+export function rollsText(rolls: number): string {
+  return plural(rolls, 'roll');
+}
+
+/** "today", "tomorrow", "in 10 days". */
+export function inDaysText(days: number): string {
+  return ['today', 'tomorrow'][days] ?? `in ${days} days`;
+}
+
+/** Trimmed, with each run of white space as one space. */
+export function tidyText(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Equal for names that differ only in case, spacing or Unicode form. */
+export function comparableName(name: string): string {
+  return tidyText(name.normalize('NFKC')).toUpperCase();
+}
