@@ -1,0 +1,32 @@
+import {initializeApp} from 'firebase/app';
+import {
+  connectAuthEmulator,
+  initializeAuth,
+  inMemoryPersistence,
+  type Persistence,
+} from 'firebase/auth';
+import {connectFirestoreEmulator, getFirestore} from 'firebase/firestore';
+import {connectFunctionsEmulator, getFunctions} from 'firebase/functions';
+import firebaseJson from '../firebase.json';
+import type {FirebaseClients} from '../src/services/firebase/cloud';
+
+/** The project that emulators.mjs starts. Any API key will do. */
+const SETTINGS = {projectId: 'demo-spareroll', apiKey: 'emulator'};
+
+/** One phone's Firebase clients, to be handed to `createFirebaseCloud`. */
+export function connectToEmulators(
+  phoneName: string,
+  persistence: Persistence = inMemoryPersistence,
+): FirebaseClients {
+  const at = firebaseJson.emulators;
+  const app = initializeApp(SETTINGS, phoneName);
+  const auth = initializeAuth(app, {persistence});
+  const firestore = getFirestore(app);
+  const functions = getFunctions(app);
+  connectAuthEmulator(auth, `http://${at.auth.host}:${at.auth.port}`, {
+    disableWarnings: true,
+  });
+  connectFirestoreEmulator(firestore, at.firestore.host, at.firestore.port);
+  connectFunctionsEmulator(functions, at.functions.host, at.functions.port);
+  return {auth, firestore, functions};
+}

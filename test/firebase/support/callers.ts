@@ -1,0 +1,50 @@
+import {randomBytes, randomUUID} from 'node:crypto';
+import {deleteApp, getApps} from 'firebase/app';
+import {signInAnonymously} from 'firebase/auth';
+import {httpsCallable} from 'firebase/functions';
+import {connectToEmulators} from '../../../dev/emulatorsClient';
+
+export const profile = {epoch: 1, ciphertext: 'c2VhbGVk'};
+
+export const newCode = () => randomBytes(16).toString('base64url');
+
+/** Calls the functions directly, with none of the app's code in between. */
+export class Caller {
+  uid = '';
+  private clients = connectToEmulators(randomUUID());
+
+  async signIn() {
+    this.uid = (await signInAnonymously(this.clients.auth)).user.uid;
+  }
+
+  /** Gives "done", the reason for a refusal, or else the error's code. */
+  call(name: string, input: unknown): Promise<string> {
+    const callable = httpsCallable(this.clients.functions, name);
+    return callable(input).then(
+      () => 'done',
+      error => error.details?.reason ?? error.code,
+    );
+  }
+}
+
+/** Gives each test of the file a household with an owner and one member. */
+export function startEachTestWithHousehold() {
+  const householdId = randomUUID();
+  const [owner, member, stranger] = [new Caller(), new Caller(), new Caller()];
+
+  async function invite(code = newCode()) {
+    await owner.call('createInvite', {householdId, code, epoch: 1});
+    return code;
+  }
+
+  beforeAll(() => Promise.all([owner, member, stranger].map(c => c.signIn())));
+  beforeEach(async () => {
+    await owner.call('createHousehold', {householdId, profile});
+    const code = await invite();
+    await member.call('redeemInvite', {householdId, code, profile});
+  });
+  afterAll(() => Promise.all(getApps().map(deleteApp)));
+
+  const home = `households/${householdId}`;
+  return {householdId, home, owner, member, stranger, invite};
+}
