@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {Cloud} from './cloud';
 
 /** Everything the app needs from the phone. An entry point hands these to App. */
 export interface Services {
@@ -12,6 +13,8 @@ export interface Services {
   shareSheet: ShareSheet;
   filePicker: FilePicker;
   network: Network;
+  /** Called at most once. Null in a build where sharing is not set up. */
+  loadCloud: (() => Promise<Cloud>) | null;
   system: System;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

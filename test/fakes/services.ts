@@ -24,6 +24,7 @@ function defaultFakes(clock: FakeClock) {
     shareSheet: new FakeShareSheet(),
     filePicker: new FakeFilePicker(),
     network: new FakeNetwork(),
+    loadCloud: null as Services['loadCloud'],
     system: new FakeSystem(),
     DateTimePicker: fakeDateTimePicker(),
   } satisfies Services;

@@ -1,0 +1,24 @@
+import type {Auth} from 'firebase/auth';
+import type {Firestore} from 'firebase/firestore';
+import type {Functions} from 'firebase/functions';
+import type {Cloud} from '../../types/cloud';
+import {accountCalls} from './account';
+import {functionCalls} from './functionCalls';
+import {memberCalls} from './members';
+import {parcelCalls} from './parcels';
+
+export interface FirebaseClients {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export function createFirebaseCloud(clients: FirebaseClients): Cloud {
+  const {auth, firestore, functions} = clients;
+  return {
+    ...accountCalls(auth),
+    ...functionCalls(functions),
+    ...memberCalls(firestore, auth),
+    ...parcelCalls(firestore, auth),
+  };
+}

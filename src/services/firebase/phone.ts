@@ -1,0 +1,22 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {type FirebaseOptions, initializeApp} from 'firebase/app';
+import {getReactNativePersistence, initializeAuth} from 'firebase/auth';
+import {getFirestore} from 'firebase/firestore';
+import {getFunctions} from 'firebase/functions';
+import type {Cloud} from '../../types/cloud';
+import {createFirebaseCloud} from './cloud';
+
+/** Apart from the app's data, as leaving needs it after "Delete all data". */
+const ACCOUNT_STORAGE = 'spareroll-account';
+
+export function connectFromPhone(settings: FirebaseOptions): Cloud {
+  const app = initializeApp(settings, {automaticDataCollectionEnabled: false});
+  const storage = createAsyncStorage(ACCOUNT_STORAGE);
+  return createFirebaseCloud({
+    auth: initializeAuth(app, {
+      persistence: getReactNativePersistence(storage),
+    }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  });
+}
