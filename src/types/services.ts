@@ -24,7 +24,7 @@ export type StorageEntries = Record<string, string>;
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** One transaction: every entry is written, or none. */
+  /** One transaction of up to 999 entries: all are written, or none. */
   setMany(entries: StorageEntries): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }
@@ -73,6 +73,7 @@ export interface ReminderScheduler {
   cancelAll(): Promise<void>;
   pendingIds(): Promise<string[]>;
   requestPermission(): Promise<NotificationPermission>;
+  /** Android says `refused` until it has been asked, never `notAsked`. */
   readPermission(): Promise<NotificationPermission>;
   /** Also reports the tap that started the app. Returns a way to stop. */
   onOpen(listener: (target: ReminderTarget) => void): () => void;
@@ -91,6 +92,7 @@ export interface CodeScannerProps {
 
 export interface Camera {
   requestAccess(): Promise<CameraAccess>;
+  hasTorch(): Promise<boolean>;
   /** The live picture, which fills its parent. Needs access, and may suspend. */
   CodeScanner: ComponentType<CodeScannerProps>;
 }
@@ -109,7 +111,8 @@ export interface TextFile {
   text: string;
 }
 
-export type ShareOutcome = 'shared' | 'cancelled';
+/** Android seldom says what became of a share, so it is often `unknown`. */
+export type ShareOutcome = 'shared' | 'cancelled' | 'unknown';
 
 export interface ShareSheet {
   shareText(text: string): Promise<ShareOutcome>;
@@ -117,7 +120,9 @@ export interface ShareSheet {
 }
 
 export interface PickedFile {
+  /** 0 where the app that holds the file gives no size. */
   sizeInBytes: number;
+  /** A picked file can be read once. */
   readText(): Promise<string>;
 }
 
@@ -132,6 +137,8 @@ export interface Network {
 }
 
 export interface System {
+  /** Styles what the phone draws for the app: keyboard, dialogs and bars. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
   /** Opens this app's page in the phone's settings. */
   openSettings(): Promise<void>;
   /** Reports each return to the app. Returns a way to stop. */

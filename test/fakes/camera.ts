@@ -7,6 +7,7 @@ import {createFakeView} from './view';
 
 export class FakeCamera implements Camera {
   access: CameraAccess = 'granted';
+  isTorchFitted = true;
   private view = createFakeView<CodeScannerProps>();
 
   CodeScanner = this.view.View;
@@ -18,6 +19,10 @@ export class FakeCamera implements Camera {
 
   async requestAccess() {
     return this.access;
+  }
+
+  async hasTorch() {
+    return this.isTorchFitted;
   }
 
   /** Shows the camera a code for one frame. */
