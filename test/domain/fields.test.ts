@@ -1,0 +1,30 @@
+import {optionalField, priceField, textField} from '../../src/domain/fields';
+
+const problemWith = (field, typed) =>
+  field.safeParse(typed).error?.issues[0].message;
+
+test('text is trimmed', () => {
+  expect(textField(30).parse('  Main   bath ')).toBe('Main bath');
+});
+
+test('blank text gets the field’s own message', () => {
+  expect(problemWith(textField(30, 'Name it.'), '  ')).toBe('Name it.');
+});
+
+test('text past the limit is refused', () => {
+  expect(problemWith(textField(3), 'abcd')).toBe('Use at most 3 characters.');
+});
+
+test('an emoji counts as one character', () => {
+  expect(textField(3).parse('🧻🧻🧻')).toBe('🧻🧻🧻');
+});
+
+test('an optional field may be blank', () => {
+  expect(optionalField(priceField('USD')).parse(' ')).toBeUndefined();
+});
+
+test('an optional field is checked once it is filled in', () => {
+  expect(problemWith(optionalField(priceField('USD')), '-1')).toBe(
+    'A price can’t be negative.',
+  );
+});

@@ -1,0 +1,28 @@
+import {formatFor} from '../../src/utils/format';
+import {fakeLocale} from '../fakes/locale';
+import {describeInEachZone} from '../support/timeZone';
+
+const american = formatFor(fakeLocale());
+const german = formatFor(fakeLocale({tag: 'de-DE', uses24HourClock: true}));
+
+test('a price is written as the locale writes it', () => {
+  expect(german.price(1_234_500, 'EUR')).toBe('1.234,50\u00A0€');
+});
+
+test('a unit price shows a third decimal where it has one', () => {
+  expect(american.unitPrice(633, 'USD')).toBe('$0.633');
+});
+
+test('a day in another year names the year', () => {
+  expect(american.day('2028-01-17', '2027-12-30')).toBe('Jan 17, 2028');
+});
+
+describeInEachZone('dates', () => {
+  test('a day is shown as that day', () => {
+    expect(american.day('2027-03-01', '2027-02-20')).toBe('Mon, Mar 1');
+  });
+
+  test('a time is local and follows the phone’s clock style', () => {
+    expect(german.time(new Date('2027-03-01T21:05').getTime())).toBe('21:05');
+  });
+});
