@@ -38,6 +38,9 @@ export function replayPage(
         tally.lastChecked = {at, rolls: count};
       }
     }
+    if (count > tally.count) {
+      tally.lastRestock = event;
+    }
     if (at < tally.firstEventAt) {
       tally.firstEventAt = at;
     }

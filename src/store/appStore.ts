@@ -4,7 +4,7 @@ import type {StoreApi} from 'zustand/vanilla';
 import {dayAt} from '../domain/days';
 import type {Household, Table} from '../types/household';
 import type {Day} from '../types/records';
-import type {Services} from '../types/services';
+import type {NotificationPermission, Services} from '../types/services';
 import {defaultSettings} from '../types/settings';
 import type {Settings} from '../types/settings';
 import {createWriteQueue} from './saving/writeQueue';
@@ -19,6 +19,8 @@ export interface AppState {
   isSaveFailing: boolean;
   /** Where the copies of unreadable values are kept. */
   damagedKeys: string[];
+  /** Missing until the phone has said. */
+  notificationPermission?: NotificationPermission;
 }
 
 /** Actions are plain functions that take this as their first argument. */

@@ -1,10 +1,17 @@
 import type {AppStore} from './appStore';
 import {loadStoredData} from './load';
+import {watchNotificationPermission} from './notificationPermission';
+import {watchReminders} from './reminders';
 import {watchToday} from './today';
 
 /** Loads the stored data and starts the background work. Returns a way to stop. */
 export function startApp(app: AppStore): () => void {
-  const stops = [watchToday(app), app.writes.stopRetrying];
+  const stops = [
+    watchToday(app),
+    watchNotificationPermission(app),
+    watchReminders(app),
+    app.writes.stopRetrying,
+  ];
   loadStoredData(app);
   return () => stops.forEach(stop => stop());
 }

@@ -52,6 +52,8 @@ export interface Tally {
   latestEventAt: number;
   /** The latest event that added or counted rolls. */
   lastFilled?: UsageEvent;
+  /** The latest event that raised the count. */
+  lastRestock?: UsageEvent;
   /** The latest count or correction, and the rolls that it left in the room. */
   lastChecked?: {at: number; rolls: number};
   /** When the latest count was made. A correction is not a count. */

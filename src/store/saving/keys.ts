@@ -1,5 +1,6 @@
 export const FORMAT_KEY = 'format';
 export const SETTINGS_KEY = 'settings';
+export const REMINDERS_KEY = 'reminders';
 
 const HOUSEHOLDS = 'household';
 const DAMAGED = '#damaged-';
