@@ -5,6 +5,7 @@ const SOURCE_PACKAGES = [
   '@react-navigation',
   '@rneui',
   '@gorhom',
+  '@notifee',
   '@shopify',
   'standard-navigation',
   'victory-native',

@@ -1,0 +1,5 @@
+import type {Clock} from '../types/services';
+
+export const clockService: Clock = {
+  now: () => Date.now(),
+};
