@@ -73,6 +73,7 @@ module.exports = {
         '@typescript-eslint/explicit-module-boundary-types': 'error',
       },
     },
+    {files: ['*.mjs'], parserOptions: {ecmaVersion: 'latest'}},
     shippedCode,
     mayNotImport(['index.js'], []),
     mayNotImport(['App.tsx', 'src/**'], ['services']),
