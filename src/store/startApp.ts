@@ -1,3 +1,4 @@
+import {watchAppearance} from './appearance';
 import type {AppStore} from './appStore';
 import {loadStoredData} from './load';
 import {watchNotificationPermission} from './notificationPermission';
@@ -8,6 +9,7 @@ import {watchToday} from './today';
 export function startApp(app: AppStore): () => void {
   const stops = [
     watchToday(app),
+    watchAppearance(app),
     watchNotificationPermission(app),
     watchReminders(app),
     app.writes.stopRetrying,
