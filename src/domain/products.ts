@@ -3,6 +3,7 @@ import type {Product} from '../types/records';
 import {compareText} from '../utils/lists';
 import {memoize} from '../utils/memoize';
 import {tidyText} from '../utils/words';
+import {isSameBarcode} from './barcodes';
 
 /** "Cloudsoft Quilted" */
 export function productTitle({
@@ -18,3 +19,20 @@ export const productsByTitle = memoize((products: Table<Product>): Product[] =>
       productTitle(a).localeCompare(productTitle(b)) || compareText(a.id, b.id),
   ),
 );
+
+/** Nothing for no id, and for a product that has been deleted. */
+export function productById(
+  products: Table<Product>,
+  id: string | undefined,
+): Product | undefined {
+  return id === undefined ? undefined : products.get(id);
+}
+
+export function productByBarcode(
+  products: Table<Product>,
+  barcode: string | undefined,
+): Product | undefined {
+  return productsByTitle(products).find(product =>
+    isSameBarcode(product.barcode, barcode),
+  );
+}
