@@ -7,8 +7,12 @@ import {decimalsOf, MONEY_SCALE} from './money';
 export interface Format {
   /** "1.5", with at most `decimals` decimals. */
   number(value: number, decimals?: number): string;
+  /** "1.5 rolls": counts spread whole rolls over several days. */
+  rolls(value: number): string;
   /** "$8.49" */
   price(amount: Money, currency: string): string;
+  /** "$20" or "$0.50": no decimals on a whole amount. */
+  shortPrice(amount: Money, currency: string): string;
   /** "$0.633": one more decimal where needed, as rolls differ by less than a cent. */
   unitPrice(amount: Money, currency: string): string;
   /** "Jan 17" */
@@ -46,11 +50,22 @@ export const formatFor = memoize((locale: DeviceLocale): Format => {
       minimumFractionDigits: decimalsOf(currency),
       maximumFractionDigits: decimalsOf(currency) + extra,
     }).format(amount / MONEY_SCALE);
+  const numberText = (value: number, decimals: number = 1): string =>
+    numbers({maximumFractionDigits: decimals}).format(value);
 
   return {
-    number: (value, decimals = 1) =>
-      numbers({maximumFractionDigits: decimals}).format(value),
+    number: numberText,
+    rolls: value =>
+      `${numberText(value)} ${numberText(value) === numberText(1) ? 'roll' : 'rolls'}`,
     price: (amount, currency) => priceText(amount, currency, 0),
+    shortPrice: (amount, currency) =>
+      amount % MONEY_SCALE === 0
+        ? numbers({
+            style: 'currency',
+            currency,
+            minimumFractionDigits: 0,
+          }).format(amount / MONEY_SCALE)
+        : priceText(amount, currency, 1),
     unitPrice: (amount, currency) => priceText(amount, currency, 1),
     shortDay: day => dayText(day, {day: 'numeric', month: 'short'}),
     day: (day, today) =>
