@@ -1,0 +1,104 @@
+import type {Table} from '../../types/household';
+import type {Day, Money, Purchase} from '../../types/records';
+import type {Weekday} from '../../types/services';
+import {groupBy} from '../../utils/lists';
+import {startOfDayNumber} from '../days';
+import {isBulk, priceDifference, totalsByBrand, totalsOf} from '../prices';
+import type {BrandTotals, Totals} from '../prices';
+import {newestPurchasesFirst} from '../purchases';
+import type {DayRange} from '../usage';
+import {spansOf, TWELVE_MONTHS} from './periods';
+import type {Period} from './periods';
+
+const DAYS_A_YEAR = 365;
+
+export interface MonthSpend extends DayRange {
+  spent: Money;
+}
+
+export interface Spending extends Totals {
+  /** Newest first. */
+  purchases: Purchase[];
+  months: MonthSpend[];
+  /** Cheapest first. */
+  brands: BrandTotals[];
+  bulk: Totals;
+  small: Totals;
+}
+
+export interface BrandSaving {
+  /** On the purchases of the period. */
+  inPeriod: Money;
+  /** At the rate of use, where there is one. */
+  inAYear?: Money;
+}
+
+/**
+ * Covers the whole of each calendar month that the period touches, so that a
+ * month's total is the same in every period. Gives nothing without a purchase.
+ */
+export function spendingOf(
+  table: Table<Purchase>,
+  period: Period,
+  today: Day,
+  firstWeekday: Weekday,
+): Spending | undefined {
+  const [{first}] = spansOf(period, today, firstWeekday);
+  const months = spansOf(TWELVE_MONTHS, today, firstWeekday).filter(
+    month => month.last >= first,
+  );
+  const purchases = madeIn(
+    {first: months[0].first, last: months[months.length - 1].last},
+    newestPurchasesFirst(table),
+  );
+  if (purchases.length === 0) {
+    return undefined;
+  }
+  const bySize = groupBy(purchases, purchase =>
+    isBulk(purchase) ? 'bulk' : 'small',
+  );
+  return {
+    ...totalsOf(purchases),
+    purchases,
+    months: months.map(month => ({
+      ...month,
+      spent: totalsOf(madeIn(month, purchases)).spent,
+    })),
+    brands: totalsByBrand(purchases),
+    bulk: totalsOf(bySize.get('bulk') ?? []),
+    small: totalsOf(bySize.get('small') ?? []),
+  };
+}
+
+/** What the same number of sheets would cost less if all were the cheapest brand. */
+export function cheapestBrandSaving(
+  {brands, purchases}: Spending,
+  rollsPerDay: number,
+): BrandSaving | undefined {
+  const compared = totalsOf(
+    purchases.filter(
+      ({pricePaid, sheetsPerRoll}) =>
+        pricePaid !== undefined && sheetsPerRoll !== undefined,
+    ),
+  );
+  const difference =
+    brands.length > 1 ? priceDifference(brands[0], compared) : undefined;
+  const inPeriod = Math.round(-(difference ?? 0) * compared.spent);
+  if (inPeriod <= 0) {
+    return undefined;
+  }
+  const inAYear = Math.round(
+    (inPeriod / compared.rolls) * rollsPerDay * DAYS_A_YEAR,
+  );
+  return {inPeriod, inAYear: rollsPerDay > 0 ? inAYear : undefined};
+}
+
+/** Stops at the first older purchase, so that the cost follows the range. */
+function madeIn({first, last}: DayRange, newestFirst: Purchase[]): Purchase[] {
+  const start = startOfDayNumber(first);
+  const end = startOfDayNumber(last + 1);
+  const firstOlder = newestFirst.findIndex(purchase => purchase.at < start);
+  return newestFirst
+    .slice(0, firstOlder === -1 ? undefined : firstOlder)
+    .filter(purchase => purchase.at < end);
+}

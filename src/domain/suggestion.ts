@@ -1,0 +1,150 @@
+import type {Household} from '../types/household';
+import type {Day, Money, Product, Room, Sale, Stockup} from '../types/records';
+import {compareText} from '../utils/lists';
+import {awayDaysOf, homeDaysBetween, shiftByHomeDays} from './away';
+import {fromDayNumber, toDayNumber} from './days';
+import {firstToRunOut, outlookOf} from './outlook';
+import type {RoomOutlook} from './outlook';
+import type {RunOut} from './prediction';
+import {totalsOf} from './prices';
+import {productById} from './products';
+import {newestPurchasesFirst} from './purchases';
+import {amountToBuy} from './suggestedAmount';
+import type {Amount} from './suggestedAmount';
+
+const DAYS_TO_COVER = 30;
+const DAYS_TO_COVER_IN_A_SALE = 60;
+
+/** When to shop next, and what for. */
+export interface Suggestion {
+  runOut: RunOut;
+  /** The room that runs out first. Missing with storage, where the home is one stock. */
+  room?: Room;
+  day: Day;
+  sale?: Sale;
+  product?: Product;
+  amount: Amount;
+  /** A stock-up that already answers it. */
+  planned?: Stockup;
+}
+
+/** Gives nothing until there is a run-out date. */
+export function suggestionFor(
+  household: Household,
+  today: Day,
+  leadDays: number,
+): Suggestion | undefined {
+  const outlook = outlookOf(household, today);
+  const {runOut} = outlook;
+  if (!runOut) {
+    return undefined;
+  }
+  const sale = latestSaleBefore(household, runOut.day, today);
+  const wanted = sale?.startDate ?? dayToShop(household, runOut.day, leadDays);
+  const day = wanted < today ? today : wanted;
+
+  const neediest = outlook.hasStorage
+    ? undefined
+    : firstToRunOut(outlook.rooms);
+  const rooms = neediest
+    ? [neediest]
+    : outlook.rooms.filter(({room}) => room.isStorage);
+  const product = productFor(household, sale, rooms);
+  const amount = amountToBuy({
+    rooms,
+    dailyRate: neediest?.prediction.dailyRate ?? outlook.dailyRate,
+    daysUntil: homeDaysBetween(
+      toDayNumber(today),
+      toDayNumber(day),
+      awayDaysOf(household.trips),
+    ).length,
+    daysToCover: sale ? DAYS_TO_COVER_IN_A_SALE : DAYS_TO_COVER,
+    rollsPerPack: product?.rollsPerPack ?? lastPackSize(household),
+  });
+  const planned = sale
+    ? stockupBetween(
+        household,
+        day,
+        sale.endDate < runOut.day ? sale.endDate : runOut.day,
+      )
+    : stockupBetween(household, today, runOut.day);
+  return {runOut, room: neediest?.room, day, sale, product, amount, planned};
+}
+
+/** What a pack costs less than its usual price, or than the home has paid for it. */
+export function savingPerPack(
+  household: Household,
+  {productId, salePrice}: Sale,
+): Money | undefined {
+  const product = productById(household.products, productId);
+  const usual =
+    product && (product.usualPrice ?? averagePackPrice(household, product));
+  return usual === undefined || salePrice === undefined
+    ? undefined
+    : usual - salePrice;
+}
+
+function averagePackPrice(
+  household: Household,
+  product: Product,
+): Money | undefined {
+  const {perRoll} = totalsOf(
+    [...household.purchases.values()].filter(
+      ({productId}) => productId === product.id,
+    ),
+  );
+  return perRoll === undefined
+    ? undefined
+    : Math.round(perRoll * product.rollsPerPack);
+}
+
+function latestSaleBefore(
+  {sales}: Household,
+  runOutDay: Day,
+  today: Day,
+): Sale | undefined {
+  return [...sales.values()]
+    .filter(sale => sale.startDate < runOutDay && sale.endDate >= today)
+    .sort(
+      (a, b) =>
+        compareText(b.startDate, a.startDate) || compareText(a.id, b.id),
+    )[0];
+}
+
+/** `leadDays` before the run-out date, not counting the days when nobody is home. */
+function dayToShop({trips}: Household, runOutDay: Day, leadDays: number): Day {
+  return fromDayNumber(
+    shiftByHomeDays(toDayNumber(runOutDay), -leadDays, awayDaysOf(trips)),
+  );
+}
+
+/** The one on sale, or else the rooms' own, or else the one bought last. */
+function productFor(
+  household: Household,
+  sale: Sale | undefined,
+  rooms: RoomOutlook[],
+): Product | undefined {
+  const [lastPurchase] = newestPurchasesFirst(household.purchases);
+  return [
+    sale?.productId,
+    ...rooms.map(({room}) => room.defaultProductId),
+    lastPurchase?.productId,
+  ]
+    .map(id => productById(household.products, id))
+    .find(product => product !== undefined);
+}
+
+function lastPackSize({purchases}: Household): number | undefined {
+  const [last] = newestPurchasesFirst(purchases);
+  return last && Math.round(last.rollsTotal / last.packs);
+}
+
+function stockupBetween(
+  {stockups}: Household,
+  first: Day,
+  last: Day,
+): Stockup | undefined {
+  return [...stockups.values()]
+    .filter(({date}) => date >= first && date <= last)
+    .sort((a, b) => compareText(a.date, b.date) || compareText(a.id, b.id))[0];
+}
