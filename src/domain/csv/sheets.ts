@@ -1,0 +1,147 @@
+import type {Household} from '../../types/household';
+import type {
+  Day,
+  Money,
+  Product,
+  Purchase,
+  UsageEvent,
+} from '../../types/records';
+import {MONEY_SCALE} from '../../utils/money';
+import {awayDaysOf} from '../away';
+import {dayAt, toDayNumber} from '../days';
+import {detailsOf} from '../household';
+import {roomOutlookOf} from '../outlook';
+import type {RoomOutlook} from '../outlook';
+import {isBulk, unitPricesOf} from '../prices';
+import {productsByTitle, productTitle} from '../products';
+import {newestPurchasesFirst} from '../purchases';
+import {clockTimeAt} from '../reminders/quietHours';
+import {countAfter} from '../replay';
+import {eventsOf, logOf} from '../roomLog';
+import {roomsInOrder} from '../rooms';
+import type {Cell} from './text';
+
+/** One CSV file: a row for each item, and the columns by their headings. */
+export interface Sheet<Item> {
+  items: readonly Item[];
+  columns: Record<string, (item: Item) => Cell>;
+}
+
+interface Step {
+  event: UsageEvent;
+  before: number;
+  after: number;
+}
+
+export function usageSheet(household: Household): Sheet<Step> {
+  const {rooms, members} = household;
+  return {
+    items: [...rooms.keys()]
+      .flatMap(roomId => stepsOf(eventsOf(logOf(household, roomId))))
+      .sort((a, b) => a.event.order - b.event.order),
+    columns: {
+      Date: ({event}) => dayAt(event.at),
+      Time: ({event}) => clockTimeAt(event.at),
+      Room: ({event}) => rooms.get(event.roomId)?.name,
+      Event: ({event}) => event.kind,
+      Change: ({before, after}) => after - before,
+      'Rolls after': ({after}) => after,
+      'Logged by': ({event}) =>
+        members.get(event.byMemberId ?? '')?.displayName,
+      'Room ID': ({event}) => event.roomId,
+    },
+  };
+}
+
+export function purchasesSheet(household: Household): Sheet<Purchase> {
+  const {rooms, members} = household;
+  return {
+    items: [...newestPurchasesFirst(household.purchases)].reverse(),
+    columns: {
+      Date: ({at}) => dayAt(at),
+      Room: ({roomId}) => rooms.get(roomId)?.name ?? 'Deleted room',
+      Brand: ({brand}) => brand,
+      Product: ({productName}) => productName,
+      Store: ({store}) => store,
+      Packs: ({packs}) => packs,
+      Rolls: ({rollsTotal}) => rollsTotal,
+      'Sheets per roll': ({sheetsPerRoll}) => sheetsPerRoll,
+      'Price paid': ({pricePaid}) => amount(pricePaid),
+      'Price per roll': purchase => amount(unitPricesOf(purchase).perRoll),
+      'Price per 100 sheets': purchase =>
+        amount(unitPricesOf(purchase).per100Sheets),
+      Currency: () => detailsOf(household).currency,
+      Bulk: purchase => yesOrNo(isBulk(purchase)),
+      'Bought by': ({byMemberId = ''}) => members.get(byMemberId)?.displayName,
+      'Room ID': ({roomId}) => roomId,
+      'Product ID': ({productId}) => productId,
+    },
+  };
+}
+
+export function roomsSheet(
+  household: Household,
+  today: Day,
+): Sheet<RoomOutlook> {
+  const away = awayDaysOf(household.trips);
+  return {
+    items: roomsInOrder(household.rooms).map(room =>
+      roomOutlookOf(room, logOf(household, room.id), toDayNumber(today), away),
+    ),
+    columns: {
+      Room: ({room}) => room.name,
+      Rolls: ({tally}) => tally.count,
+      'Estimated rolls': ({rollsLeft}) => rollsLeft,
+      'Low at': ({room}) => room.threshold,
+      State: ({state}) => state,
+      'Rolls per day': ({prediction}) => rounded(prediction.dailyRate),
+      'Runs out on': ({room, runOut}) => (room.archived ? '' : runOut?.day),
+      Capacity: ({room}) => room.capacity,
+      Storage: ({room}) => yesOrNo(room.isStorage),
+      Archived: ({room}) => yesOrNo(room.archived),
+      'Default product': ({room}) => {
+        const product = household.products.get(room.defaultProductId ?? '');
+        return product && productTitle(product);
+      },
+      'Room ID': ({room}) => room.id,
+    },
+  };
+}
+
+export function productsSheet(household: Household): Sheet<Product> {
+  return {
+    items: productsByTitle(household.products),
+    columns: {
+      Brand: ({brand}) => brand,
+      Product: ({name}) => name,
+      Barcode: ({barcode}) => barcode,
+      Ply: ({ply}) => ply,
+      'Sheets per roll': ({sheetsPerRoll}) => sheetsPerRoll,
+      'Rolls per pack': ({rollsPerPack}) => rollsPerPack,
+      'Usual price': ({usualPrice}) => amount(usualPrice),
+      Currency: () => detailsOf(household).currency,
+      'Product ID': ({id}) => id,
+    },
+  };
+}
+
+function stepsOf(events: UsageEvent[]): Step[] {
+  let count = 0;
+  return events.map(event => {
+    const before = count;
+    count = countAfter(before, event);
+    return {event, before, after: count};
+  });
+}
+
+function amount(money?: Money): Cell {
+  return money === undefined ? undefined : rounded(money / MONEY_SCALE);
+}
+
+function rounded(value: number): number {
+  return Number(value.toFixed(4));
+}
+
+function yesOrNo(isTrue: boolean): string {
+  return isTrue ? 'yes' : 'no';
+}

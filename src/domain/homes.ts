@@ -1,0 +1,51 @@
+import {z} from 'zod';
+import type {Household, Table} from '../types/household';
+import {LIMITS} from '../types/limits';
+import {comparableName} from '../utils/words';
+import {textField} from './fields';
+import {detailsOf} from './household';
+import type {Outlook} from './outlook';
+import type {StockState} from './rooms';
+import {RuleError} from './ruleError';
+
+export const homeFormSchema = z.object({
+  name: textField(LIMITS.nameLength, 'Give the home a name.'),
+});
+
+/** The state of a home's worst room. */
+export function homeStateOf({rooms}: Outlook): StockState {
+  const states = rooms.map(room => room.state);
+  if (states.includes('out')) {
+    return 'out';
+  }
+  return states.includes('low') ? 'low' : 'ok';
+}
+
+export function checkHomeNameIsFree(
+  households: Table<Household>,
+  name: string,
+): void {
+  if (isTaken(households, name)) {
+    throw new RuleError(`You already have a home called “${name}”.`, 'name');
+  }
+}
+
+/** "Cabin", or "Cabin 2" if the phone has a Cabin already. */
+export function freeHomeName(
+  households: Table<Household>,
+  name: string,
+): string {
+  let candidate = name;
+  for (let number = 2; isTaken(households, candidate); number++) {
+    const suffix = ` ${number}`;
+    const stem = [...name].slice(0, LIMITS.nameLength - suffix.length);
+    candidate = stem.join('').trimEnd() + suffix;
+  }
+  return candidate;
+}
+
+function isTaken(households: Table<Household>, name: string): boolean {
+  return [...households.values()].some(
+    home => comparableName(detailsOf(home).name) === comparableName(name),
+  );
+}

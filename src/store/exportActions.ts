@@ -1,0 +1,80 @@
+import {backupLines, backupText, checkBackupSize} from '../domain/backup';
+import {contentsOf} from '../domain/contents';
+import {
+  productsSheet,
+  purchasesSheet,
+  roomsSheet,
+  usageSheet,
+} from '../domain/csv/sheets';
+import type {Sheet} from '../domain/csv/sheets';
+import {csvLines, csvText} from '../domain/csv/text';
+import {detailsOf} from '../domain/household';
+import type {Household} from '../types/household';
+import type {Day} from '../types/records';
+import {mapSlices} from '../utils/slices';
+import type {OnProgress} from '../utils/slices';
+import type {AppStore} from './appStore';
+import {activeHousehold} from './selectors';
+import {changeSettings} from './settingsActions';
+
+/** Hands the share sheet four spreadsheets of the household on screen. */
+export async function exportCsv(
+  app: AppStore,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const {today} = app.getState();
+  const household = activeHousehold(app.getState());
+  const texts = {
+    // Usage is nearly all of the work.
+    usage: await sheetText(usageSheet(household), onProgress),
+    purchases: await sheetText(purchasesSheet(household)),
+    rooms: await sheetText(roomsSheet(household, today)),
+    products: await sheetText(productsSheet(household)),
+  };
+  await app.services.shareSheet.shareFiles(
+    Object.entries(texts).map(([subject, text]) => ({
+      name: `${fileTitle(household, subject, today)}.csv`,
+      mimeType: 'text/csv',
+      text,
+    })),
+  );
+}
+
+/** Hands the share sheet one file that holds the whole household on screen. */
+export async function exportBackup(
+  app: AppStore,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const {clock, shareSheet} = app.services;
+  const savedAt = clock.now();
+  const household = activeHousehold(app.getState());
+  const {records, events} = contentsOf(household);
+  const entries = [...records, ...events];
+  const blocks = await mapSlices(entries, backupLines, onProgress);
+  const text = backupText(savedAt, blocks);
+  checkBackupSize(text.length);
+
+  const name = `${fileTitle(household, 'backup', app.getState().today)}.json`;
+  const file = {name, mimeType: 'application/json', text};
+  if ((await shareSheet.shareFiles([file])) !== 'cancelled') {
+    const {lastBackupAt} = app.getState().settings;
+    changeSettings(app, {
+      lastBackupAt: {...lastBackupAt, [household.id]: savedAt},
+    });
+  }
+}
+
+async function sheetText<Item>(
+  {items, columns}: Sheet<Item>,
+  onProgress?: OnProgress,
+): Promise<string> {
+  const cells = Object.values(columns);
+  const linesOf = (slice: Item[]): string =>
+    csvLines(slice.map(item => cells.map(cell => cell(item))));
+  const blocks = await mapSlices(items, linesOf, onProgress);
+  return csvText(Object.keys(columns), blocks);
+}
+
+function fileTitle(household: Household, subject: string, today: Day): string {
+  return `Spareroll ${subject} ${detailsOf(household).name} ${today}`;
+}
