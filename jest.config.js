@@ -1,4 +1,4 @@
-const ES_MODULES = ['uuid', '@stablelib'];
+const ES_MODULES = ['uuid', '@stablelib', 'd3-'];
 const SOURCE_PACKAGES = [
   'react-native',
   '@react-native',
@@ -9,7 +9,6 @@ const SOURCE_PACKAGES = [
   '@shopify',
   'standard-navigation',
   'victory-native',
-  'd3-',
   'internmap',
 ];
 
@@ -36,6 +35,9 @@ const app = {
   testPathIgnorePatterns: ['<rootDir>/test/(e2e|firebase)/'],
   testEnvironment: '<rootDir>/test/setup/appEnvironment.js',
   resolver: 'react-native-reanimated/jest/resolver',
+  // Metro takes its source too. In its CommonJS build, worklets capture whole modules.
+  moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
+  clearMocks: true,
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/react-native-skia/jestSetup',

@@ -1,0 +1,53 @@
+import {Divider} from '@rneui/themed';
+import {Children, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from './AppText';
+import {Card} from './Card';
+
+type Props = {
+  title?: string;
+  footnote?: string;
+  children: ReactNode;
+};
+
+/** A titled card of list rows, with a line between each two. */
+export function Group({title, footnote, children}: Props): ReactNode {
+  return (
+    <View style={styles.group}>
+      {!!title && (
+        <AppText
+          role="heading"
+          variant="label"
+          color="secondaryText"
+          style={styles.title}>
+          {title}
+        </AppText>
+      )}
+      <Card style={styles.card}>
+        <View>
+          {Children.map(Children.toArray(children), (row, index) => (
+            <>
+              {index > 0 && <Divider />}
+              {row}
+            </>
+          ))}
+        </View>
+      </Card>
+      {!!footnote && (
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          style={styles.footnote}>
+          {footnote}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {gap: 6},
+  title: {marginTop: 6, marginHorizontal: 4},
+  card: {padding: 0, overflow: 'hidden'},
+  footnote: {marginHorizontal: 4},
+});

@@ -1,0 +1,95 @@
+import {ListItem} from '@rneui/themed';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {fonts, sizes, type ColorName} from '../context/theme';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {Row} from './Row';
+import {Touchable} from './Touchable';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  valueColor?: ColorName;
+  /** For screen readers. By default: title, subtitle and value. */
+  label?: string;
+  isDestructive?: boolean;
+  onPress?(): void;
+  /** A badge, or a control with its own tap, in place of the chevron. */
+  accessory?: ReactNode;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  iconColor = 'primaryText',
+  valueColor,
+  label = [title, subtitle, value].filter(Boolean).join(', '),
+  isDestructive,
+  onPress,
+  accessory,
+}: Props): ReactNode {
+  const hasChevron = onPress && !accessory && !isDestructive;
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={isDestructive ? 'out' : iconColor} />}
+      <Row style={styles.texts}>
+        <View style={styles.titles}>
+          <AppText
+            variant="heading"
+            color={isDestructive ? 'out' : 'text'}
+            style={styles.title}>
+            {title}
+          </AppText>
+          {!!subtitle && <AppText color="secondaryText">{subtitle}</AppText>}
+        </View>
+        {!!value && (
+          <AppText variant="heading" color={valueColor} style={styles.value}>
+            {value}
+          </AppText>
+        )}
+      </Row>
+      {hasChevron && <Icon name="chevron-right" />}
+    </>
+  );
+  return (
+    <ListItem pad={0} containerStyle={styles.row}>
+      {onPress ? (
+        <Touchable
+          aria-label={label}
+          onPress={() => onPress()}
+          style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={label} style={styles.content}>
+          {content}
+        </View>
+      )}
+      {!!accessory && <View style={styles.accessory}>{accessory}</View>}
+    </ListItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {paddingVertical: 0, paddingHorizontal: sizes.padding},
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: sizes.gap,
+  },
+  texts: {flex: 1, rowGap: 0},
+  // The value drops to its own line rather than take more than this leaves it.
+  titles: {flexGrow: 1, flexBasis: '50%'},
+  title: {fontFamily: fonts.regular},
+  value: {flexShrink: 1},
+  accessory: {maxWidth: '50%', marginStart: sizes.gap},
+});

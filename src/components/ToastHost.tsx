@@ -1,0 +1,74 @@
+import {makeStyles} from '@rneui/themed';
+import type {ReactNode} from 'react';
+import Toast from 'react-native-toast-message';
+import type {ToastConfig, ToastConfigParams} from 'react-native-toast-message';
+import {sizes} from '../context/theme';
+import {AppText} from './AppText';
+import {Row} from './Row';
+import {toastFailure, type ToastOptions} from './toast';
+import {Touchable} from './Touchable';
+import {usePageMargins} from './usePagePadding';
+
+const config: ToastConfig = {
+  // The library only slides a toast away, which would leave Undo within a
+  // screen reader's reach.
+  message: params => params.isVisible && <ToastBar {...params} />,
+};
+
+/** Shows toasts above the tab bar and beside the add button. */
+export function ToastHost(): ReactNode {
+  const {bottom} = usePageMargins();
+  return (
+    <Toast
+      config={config}
+      type="message"
+      position="bottom"
+      bottomOffset={bottom + sizes.tabBar}
+    />
+  );
+}
+
+function ToastBar({
+  text1,
+  props: {onUndo},
+  hide,
+}: ToastConfigParams<ToastOptions>): ReactNode {
+  const styles = useStyles();
+
+  function undo(): void {
+    hide();
+    toastFailure(() => onUndo?.());
+  }
+
+  return (
+    <Row style={styles.bar}>
+      <AppText color="onToast" style={styles.message}>
+        {text1}
+      </AppText>
+      {onUndo && (
+        <Touchable aria-label="Undo" onPress={undo} style={styles.undo}>
+          <AppText variant="heading" color="toastAction">
+            Undo
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  bar: {
+    alignSelf: 'stretch',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
+    rowGap: 0,
+    minHeight: sizes.addButton,
+    marginLeft: sizes.padding,
+    marginRight: sizes.padding + sizes.addButton + sizes.gap,
+    paddingHorizontal: sizes.padding,
+    borderRadius: sizes.radius,
+    backgroundColor: colors.toast,
+  },
+  message: {flexGrow: 1, flexBasis: '65%', paddingVertical: 8},
+  undo: {alignItems: 'center', justifyContent: 'center'},
+}));

@@ -1,0 +1,48 @@
+import {PortalProvider} from '@gorhom/portal';
+import {createContext, useEffect, useState} from 'react';
+import type {Dispatch, ReactNode, SetStateAction} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useRequiredContext} from './useRequiredContext';
+
+/** What a sheet offers its content. Null outside a sheet. */
+export const SheetContext = createContext<{
+  setHasEdits(hasEdits: boolean): void;
+} | null>(null);
+
+const SheetCountContext = createContext<Dispatch<
+  SetStateAction<number>
+> | null>(null);
+
+type Props = {children: ReactNode};
+
+/** Draws open sheets over its children, headers and tab bar included. */
+export function SheetProvider({children}: Props): ReactNode {
+  const [sheetCount, setSheetCount] = useState(0);
+  return (
+    <SheetCountContext value={setSheetCount}>
+      <PortalProvider>
+        <View
+          style={styles.screens}
+          collapsable={false}
+          aria-hidden={sheetCount > 0}>
+          {children}
+        </View>
+      </PortalProvider>
+    </SheetCountContext>
+  );
+}
+
+/** Keeps screen readers out of the screens while a sheet covers them. */
+export function useCoverScreens(isCovering: boolean): void {
+  const setSheetCount = useRequiredContext(SheetCountContext);
+  useEffect(() => {
+    if (isCovering) {
+      setSheetCount(count => count + 1);
+      return () => setSheetCount(count => count - 1);
+    }
+  }, [isCovering, setSheetCount]);
+}
+
+const styles = StyleSheet.create({
+  screens: {flex: 1},
+});

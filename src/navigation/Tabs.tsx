@@ -1,0 +1,52 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type {ReactNode} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {HouseholdStrip} from '../components/HouseholdStrip';
+import {Icon, type IconName} from '../components/Icon';
+import {fonts, sizes, textStyles} from '../context/theme';
+import {useColors} from '../context/ThemeContext';
+import {HomeScreen} from '../screens/rooms/HomeScreen';
+import {tabLayout} from './layouts';
+import type {TabRoutes} from './types';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const sharedOptions: BottomTabNavigationOptions = {
+  header: () => <HouseholdStrip />,
+  lazy: true,
+  freezeOnBlur: true,
+  // Five labels have no room to grow. iOS enlarges one on a long press.
+  tabBarAllowFontScaling: false,
+  tabBarLabelStyle: {...textStyles.caption, fontFamily: fonts.medium},
+};
+
+function withIcon(name: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({focused}) => (
+      <Icon name={name} color={focused ? 'primaryText' : 'secondaryText'} />
+    ),
+  };
+}
+
+export function Tabs(): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenLayout={tabLayout}
+      screenOptions={{
+        ...sharedOptions,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarStyle: {height: sizes.tabBar + insets.bottom},
+      }}>
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={withIcon('home')}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,55 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type {ReactNode} from 'react';
+import {useAppState} from '../context/AppContext';
+import {textStyles, type Palette} from '../context/theme';
+import {useColors} from '../context/ThemeContext';
+import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
+import {StartupScreen} from '../screens/StartupScreen';
+import {stackLayout} from './layouts';
+import {Tabs} from './Tabs';
+import type {StackRoutes} from './types';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const noHeader = {headerShown: false};
+
+function blueHeader(colors: Palette): NativeStackNavigationOptions {
+  return {
+    headerStyle: {backgroundColor: colors.primary},
+    headerTintColor: colors.onPrimary,
+    headerTitleStyle: textStyles.title,
+    headerShadowVisible: false,
+    headerBackButtonDisplayMode: 'minimal',
+    headerBackTitle: 'Back',
+  };
+}
+
+export function AppNavigator(): ReactNode {
+  const colors = useColors();
+  const status = useAppState(state => state.status);
+  const hasHousehold = useAppState(state => state.households.size > 0);
+
+  if (status !== 'ready') {
+    return <StartupScreen status={status} />;
+  }
+  return (
+    <Stack.Navigator
+      screenLayout={stackLayout}
+      screenOptions={blueHeader(colors)}>
+      {hasHousehold ? (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} options={noHeader} />
+        </>
+      ) : (
+        <Stack.Screen
+          name="Onboarding"
+          component={OnboardingScreen}
+          options={noHeader}
+        />
+      )}
+    </Stack.Navigator>
+  );
+}

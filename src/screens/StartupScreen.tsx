@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {EmptyState} from '../components/EmptyState';
+import {Loading} from '../components/Loading';
+import {Page} from '../components/Page';
+import {useApp} from '../context/AppContext';
+import {loadStoredData} from '../store/load';
+
+const problems = {
+  failed: {
+    icon: 'database-alert-outline',
+    tone: 'out',
+    title: 'Your data couldn’t be opened',
+    hint: 'Nothing has been changed or deleted. Try again, and restart your phone if this keeps happening.',
+  },
+  tooNew: {
+    icon: 'update',
+    tone: 'info',
+    title: 'Update Spareroll',
+    hint: 'A newer version saved the data on this phone. It is untouched, and will open once you update.',
+  },
+} as const;
+
+type Props = {status: 'loading' | keyof typeof problems};
+
+/** Stands in for every screen until the stored data is open. */
+export function StartupScreen({status}: Props): ReactNode {
+  const app = useApp();
+  if (status === 'loading') {
+    return <Loading />;
+  }
+  return (
+    <Page contentContainerStyle={styles.page}>
+      <EmptyState
+        {...problems[status]}
+        action={{title: 'Retry', onPress: () => loadStoredData(app)}}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {flexGrow: 1, justifyContent: 'center'},
+});

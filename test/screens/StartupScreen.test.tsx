@@ -1,0 +1,37 @@
+import {screen} from '@testing-library/react-native';
+import {addHousehold} from '../../src/store/householdActions';
+import {FORMAT_KEY} from '../../src/store/saving/keys';
+import {fakeServices} from '../fakes/services';
+import {FakeStorage} from '../fakes/storage';
+import {renderApp, restartApp} from '../support/renderApp';
+import {tap} from '../support/user';
+
+async function startWithUnreadableStorage() {
+  const {services} = await renderApp({seed: app => addHousehold(app, 'Flat')});
+  services.storage.failsReads = true;
+  await restartApp(services);
+  return services.storage;
+}
+
+test('storage that cannot be read is reported, not shown as empty', async () => {
+  await startWithUnreadableStorage();
+
+  expect(screen.getByText('Your data couldn’t be opened')).toBeOnTheScreen();
+});
+
+test('Retry opens the household once storage can be read', async () => {
+  const storage = await startWithUnreadableStorage();
+
+  storage.failsReads = false;
+  await tap('Retry');
+
+  expect(screen.getByText('Flat')).toBeOnTheScreen();
+});
+
+test('data from a newer version asks for an update', async () => {
+  const storage = new FakeStorage({[FORMAT_KEY]: '999'});
+
+  await renderApp({services: fakeServices({storage})});
+
+  expect(screen.getByText('Update Spareroll')).toBeOnTheScreen();
+});
