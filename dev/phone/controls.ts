@@ -1,0 +1,46 @@
+import type {ReminderTarget} from '../../src/types/services';
+import {storeSampleHousehold} from '../sample/sampleHousehold';
+import {standIns} from '../standIns';
+import {conditions} from '../standIns/conditions';
+import {tapReminder} from '../standIns/reminders';
+import {secrets, storage} from '../standIns/storage';
+
+/** What the panel beside the frame, or a browser test, can do to the phone. */
+export interface PhoneControls {
+  conditions: typeof conditions;
+  tapReminder(target: ReminderTarget): void;
+  reset(): Promise<void>;
+  loadSample(): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    phone: PhoneControls;
+  }
+}
+
+async function erase(): Promise<void> {
+  await Promise.all([storage.clear(), secrets.clear()]);
+  conditions.persist.clearStorage();
+}
+
+function addSample(): Promise<void> {
+  conditions.setState({wasAskedForNotifications: true});
+  return storeSampleHousehold(standIns);
+}
+
+export function offerControls(stopApp: () => void): void {
+  async function restartAfter(work: () => Promise<void>): Promise<void> {
+    stopApp();
+    await work();
+    location.reload();
+  }
+
+  window.phone = {
+    conditions,
+    tapReminder,
+    reset: () => restartAfter(erase),
+    loadSample: () => restartAfter(addSample),
+  };
+  parent.dispatchEvent(new CustomEvent('phonestarted', {detail: window.phone}));
+}

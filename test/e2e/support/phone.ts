@@ -1,0 +1,76 @@
+import {expect, test as base, type Page} from '@playwright/test';
+import type {Conditions} from '../../../dev/standIns/conditions';
+
+type Fixtures = {
+  /** Starts the app on another phone, with storage of its own. */
+  openPhone(name: string): Promise<Page>;
+  /** A fresh install of the app. */
+  phone: Page;
+};
+
+function waitForApp(page: Page) {
+  return page.waitForFunction(() => 'phone' in window, null, {timeout: 0});
+}
+
+/** Playwright's `test`, which also fails on any uncaught error in a phone. */
+export const test = base.extend<Fixtures>({
+  context: async ({context}, provide) => {
+    const errors: Error[] = [];
+    context.on('weberror', webError => errors.push(webError.error()));
+    await provide(context);
+    expect(errors).toEqual([]);
+  },
+  openPhone: async ({context}, provide) => {
+    await provide(async name => {
+      const page = await context.newPage();
+      await page.goto(`/phone.html?phone=${name}`);
+      await waitForApp(page);
+      return page;
+    });
+  },
+  phone: async ({openPhone}, provide) => provide(await openPhone('a')),
+});
+
+export {expect};
+
+export function tap(page: Page, name: string) {
+  return page.getByRole('button', {name, exact: true}).click();
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', {name}).click();
+}
+
+export function fill(page: Page, name: string, text: string) {
+  return page.getByRole('textbox', {name, exact: true}).fill(text);
+}
+
+export async function restart(page: Page) {
+  await page.reload();
+  await waitForApp(page);
+}
+
+export async function loadSample(page: Page) {
+  const reloaded = page.waitForEvent('load');
+  await page.evaluate(() => {
+    window.phone.loadSample();
+  });
+  await reloaded;
+  await waitForApp(page);
+}
+
+export function setConditions(page: Page, changes: Partial<Conditions>) {
+  return page.evaluate(next => window.phone.conditions.setState(next), changes);
+}
+
+export async function showToCamera(page: Page, code: string) {
+  const input = page.getByRole('textbox', {name: 'Code in view'});
+  await input.fill(code);
+  await input.press('Enter');
+}
+
+/** Answers the open picker with a day (`2027-03-01`) or a time (`21:30`). */
+export async function pick(page: Page, value: string) {
+  await page.locator('dialog input').fill(value);
+  await tap(page, 'OK');
+}
