@@ -2,6 +2,7 @@ import {createContext, useCallback, useEffect, type ReactNode} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {toastFailure} from '../components/toast';
+import {detailsOf} from '../domain/household';
 import type {Outlook} from '../domain/outlook';
 import type {AppState, AppStore} from '../store/appStore';
 import {activeHousehold, activeOutlook} from '../store/selectors';
@@ -47,6 +48,10 @@ export function useOutlook(): Outlook {
 
 export function useToday(): Day {
   return useAppState(state => state.today);
+}
+
+export function useCurrency(): string {
+  return useHousehold(household => detailsOf(household).currency);
 }
 
 export function useFormat(): Format {

@@ -21,12 +21,16 @@ export interface Format {
   day(day: Day, today: Day): string;
   /** "Sunday, January 17, 2027" */
   fullDay(day: Day): string;
+  /** "Jan 17 – Jan 20", or "Jan 17" for a single day. */
+  dayRange(first: Day, last: Day): string;
   /** "Jan" */
   shortMonth(day: Day): string;
   /** "January 2027" */
   month(day: Day): string;
   /** "Sun" */
   weekday(day: Day): string;
+  /** "Sunday" */
+  fullWeekday(day: Day): string;
   /** "9:00 PM" or "21:00" */
   time(instant: number): string;
 }
@@ -43,6 +47,8 @@ export const formatFor = memoize((locale: DeviceLocale): Format => {
   );
   const dayText = (day: Day, options: Intl.DateTimeFormatOptions): string =>
     dates(options).format(Date.parse(day));
+  const shortDay = (day: Day): string =>
+    dayText(day, {day: 'numeric', month: 'short'});
   const priceText = (amount: Money, currency: string, extra: number): string =>
     numbers({
       style: 'currency',
@@ -67,7 +73,7 @@ export const formatFor = memoize((locale: DeviceLocale): Format => {
           }).format(amount / MONEY_SCALE)
         : priceText(amount, currency, 1),
     unitPrice: (amount, currency) => priceText(amount, currency, 1),
-    shortDay: day => dayText(day, {day: 'numeric', month: 'short'}),
+    shortDay,
     day: (day, today) =>
       day.slice(0, 4) === today.slice(0, 4)
         ? dayText(day, {weekday: 'short', day: 'numeric', month: 'short'})
@@ -79,9 +85,14 @@ export const formatFor = memoize((locale: DeviceLocale): Format => {
         month: 'long',
         year: 'numeric',
       }),
+    dayRange: (first, last) =>
+      first === last
+        ? shortDay(first)
+        : `${shortDay(first)} – ${shortDay(last)}`,
     shortMonth: day => dayText(day, {month: 'short'}),
     month: day => dayText(day, {month: 'long', year: 'numeric'}),
     weekday: day => dayText(day, {weekday: 'short'}),
+    fullWeekday: day => dayText(day, {weekday: 'long'}),
     time: instant => {
       const local = new Date(instant);
       return dates({

@@ -13,6 +13,20 @@ test('a unit price shows a third decimal where it has one', () => {
   expect(american.unitPrice(633, 'USD')).toBe('$0.633');
 });
 
+test('a short price drops the decimals of a whole amount only', () => {
+  expect(
+    [20_000, 500].map(amount => american.shortPrice(amount, 'USD')),
+  ).toEqual(['$20', '$0.50']);
+});
+
+test('rolls are singular when they round to one', () => {
+  expect([0.98, 1.5].map(american.rolls)).toEqual(['1 roll', '1.5 rolls']);
+});
+
+test('a range of one day names it once', () => {
+  expect(american.dayRange('2027-03-01', '2027-03-01')).toBe('Mar 1');
+});
+
 test('a day in another year names the year', () => {
   expect(american.day('2028-01-17', '2027-12-30')).toBe('Jan 17, 2028');
 });
