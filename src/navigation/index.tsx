@@ -7,6 +7,10 @@ import {useAppState} from '../context/AppContext';
 import {textStyles, type Palette} from '../context/theme';
 import {useColors} from '../context/ThemeContext';
 import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
+import {ArchivedRoomsScreen} from '../screens/rooms/ArchivedRoomsScreen';
+import {CountRollsScreen} from '../screens/rooms/CountRollsScreen';
+import {RoomDetailScreen} from '../screens/rooms/RoomDetailScreen';
+import {RoomFormScreen} from '../screens/rooms/RoomFormScreen';
 import {StartupScreen} from '../screens/StartupScreen';
 import {stackLayout} from './layouts';
 import {Tabs} from './Tabs';
@@ -42,6 +46,24 @@ export function AppNavigator(): ReactNode {
       {hasHousehold ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} options={noHeader} />
+          <Stack.Screen name="RoomDetail" component={RoomDetailScreen} />
+          <Stack.Screen
+            name="RoomForm"
+            component={RoomFormScreen}
+            options={({route}) => ({
+              title: route.params?.roomId ? 'Edit room' : 'Add room',
+            })}
+          />
+          <Stack.Screen
+            name="ArchivedRooms"
+            component={ArchivedRoomsScreen}
+            options={{title: 'Archived rooms'}}
+          />
+          <Stack.Screen
+            name="CountRolls"
+            component={CountRollsScreen}
+            options={{title: 'Count rolls'}}
+          />
         </>
       ) : (
         <Stack.Screen

@@ -13,6 +13,10 @@ export type TabRoutes = {
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  RoomDetail: {roomId: string};
+  RoomForm: {roomId?: string} | undefined;
+  ArchivedRooms: undefined;
+  CountRolls: {roomId?: string} | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

@@ -1,66 +1,36 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {z} from 'zod';
 import {AppText} from '../../components/AppText';
-import {FieldRow} from '../../components/form/FieldRow';
+import {Card} from '../../components/Card';
 import {Form} from '../../components/form/Form';
 import {FormPage} from '../../components/form/FormPage';
 import {SubmitButton} from '../../components/form/SubmitButton';
-import {TextField} from '../../components/form/TextField';
-import {Logo} from '../../components/Logo';
 import {StorageBanner} from '../../components/StorageBanner';
 import {useApp} from '../../context/AppContext';
-import {sizes} from '../../context/theme';
-import {textField, wholeNumberField} from '../../domain/fields';
+import {firstRoomForm} from '../../domain/roomForms';
 import {addHousehold} from '../../store/householdActions';
-import {LIMITS} from '../../types/limits';
+import {BLANK_BASICS, RoomBasicsFields} from '../rooms/RoomBasicsFields';
+import {Welcome} from './Welcome';
 
-const firstRoomSchema = z.object({
-  name: textField(LIMITS.nameLength, 'Give the room a name.'),
-  rolls: wholeNumberField(0, LIMITS.rolls),
-  threshold: wholeNumberField(0, LIMITS.threshold),
-});
-
+/** Says why notifications help. The store asks for them once there is a household. */
 export function OnboardingScreen(): ReactNode {
   const app = useApp();
   return (
     <FormPage>
       <StorageBanner />
-      <View style={styles.welcome}>
-        <Logo />
-        <AppText role="heading" variant="figure">
-          Spareroll
-        </AppText>
-      </View>
+      <Welcome />
       <Form
-        schema={firstRoomSchema}
-        initialValues={{name: '', rolls: '', threshold: '4'}}
+        schema={firstRoomForm}
+        initialValues={BLANK_BASICS}
         onSubmit={room => addHousehold(app, 'My home', room)}>
-        <TextField name="name" label="Room name" icon="door" />
-        <FieldRow>
-          <TextField
-            name="rolls"
-            label="Rolls now"
-            icon="paper-roll-outline"
-            inputMode="numeric"
-          />
-          <TextField
-            name="threshold"
-            label="Low at"
-            icon="bell-outline"
-            inputMode="numeric"
-          />
-        </FieldRow>
+        <Card title="Your first room">
+          <RoomBasicsFields />
+        </Card>
+        <AppText color="secondaryText">
+          Next, Spareroll asks to send notifications, so that it can quietly
+          remind you when a room is low.
+        </AppText>
         <SubmitButton title="Get started" />
       </Form>
     </FormPage>
   );
 }
-
-const styles = StyleSheet.create({
-  welcome: {
-    alignItems: 'center',
-    gap: sizes.gap,
-    paddingVertical: sizes.padding,
-  },
-});

@@ -1,24 +1,58 @@
-import type {ReactNode} from 'react';
-import {Group} from '../../components/Group';
-import {ListRow} from '../../components/ListRow';
-import {Page} from '../../components/Page';
-import {useOutlook} from '../../context/AppContext';
-import {rollsText} from '../../utils/words';
+import type {ReactElement, ReactNode} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {AddButton} from '../../components/AddButton';
+import {EmptyState} from '../../components/EmptyState';
+import {usePagePadding} from '../../components/usePagePadding';
+import {useHousehold} from '../../context/AppContext';
+import {sizes} from '../../context/theme';
+import {activeRooms} from '../../domain/rooms';
+import type {TabProps} from '../../navigation/types';
+import type {Room} from '../../types/records';
+import {ArchiveLink} from './home/ArchiveLink';
+import {RoomCard} from './home/RoomCard';
+import {RunOutSummary} from './home/RunOutSummary';
+import {StockTools} from './StockTools';
 
-export function HomeScreen(): ReactNode {
-  const {rooms} = useOutlook();
+/** Only the cards and the summary read the counts, so a tap leaves the list itself alone. */
+export function HomeScreen({navigation}: TabProps<'Home'>): ReactNode {
+  const padding = usePagePadding({hasAddButton: true});
+  const rooms = useHousehold(household => activeRooms(household.rooms));
+  const openNewRoom = (): void => navigation.navigate('RoomForm');
+
   return (
-    <Page>
-      <Group title="Rooms">
-        {rooms.map(({room, rollsLeft}) => (
-          <ListRow
-            key={room.id}
+    <>
+      <FlatList
+        data={rooms}
+        renderItem={renderCard}
+        initialNumToRender={6}
+        contentContainerStyle={padding}
+        ListHeaderComponent={
+          rooms.length > 0 ? (
+            <View style={styles.header}>
+              <RunOutSummary />
+              <StockTools />
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
             icon="paper-roll-outline"
-            title={room.name}
-            value={rollsText(rollsLeft)}
+            title="Add your first room."
+            hint="Each bathroom or closet keeps its own count."
+            action={{title: 'Add a room', onPress: openNewRoom}}
           />
-        ))}
-      </Group>
-    </Page>
+        }
+        ListFooterComponent={ArchiveLink}
+      />
+      <AddButton label="Add room" onPress={openNewRoom} />
+    </>
   );
 }
+
+function renderCard({item}: {item: Room}): ReactElement {
+  return <RoomCard roomId={item.id} />;
+}
+
+const styles = StyleSheet.create({
+  header: {gap: sizes.gap},
+});

@@ -1,0 +1,63 @@
+import {useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {FormPage} from '../../components/form/FormPage';
+import {ProgressBar} from '../../components/ProgressBar';
+import {useOutlook} from '../../context/AppContext';
+import type {ScreenProps} from '../../navigation/types';
+import {CountForm} from './CountForm';
+import {RoomGone} from './RoomGone';
+
+/** Counts one room, or walks through them all. Each count is saved as it is made. */
+export function CountRollsScreen({
+  navigation,
+  route,
+}: ScreenProps<'CountRolls'>): ReactNode {
+  const onlyRoomId = route.params?.roomId;
+  const [visitedIds, setVisitedIds] = useState<string[]>([]);
+  const walk = useOutlook().rooms.filter(
+    ({room}) => onlyRoomId === undefined || room.id === onlyRoomId,
+  );
+  const [current, ...ahead] = walk.filter(
+    ({room}) => !visitedIds.includes(room.id),
+  );
+  if (!current) {
+    return <RoomGone />;
+  }
+
+  const roomId = current.room.id;
+  const step = walk.length - ahead.length;
+  const isLast = ahead.length === 0;
+  const moveOn = (): void =>
+    isLast ? navigation.goBack() : setVisitedIds([...visitedIds, roomId]);
+  const comeBack = (): void =>
+    setVisitedIds(ids => ids.filter(id => id !== roomId));
+
+  return (
+    <FormPage>
+      {walk.length > 1 && (
+        <View style={styles.progress}>
+          <AppText
+            variant="label"
+            color="secondaryText">{`Room ${step} of ${walk.length}`}</AppText>
+          <ProgressBar fraction={step / walk.length} />
+        </View>
+      )}
+      <CountForm
+        key={roomId}
+        outlook={current}
+        saveTitle={isLast ? 'Save' : 'Save and next'}
+        onSaved={moveOn}
+        onUndone={comeBack}
+      />
+      {walk.length > 1 && (
+        <Button title="Skip this room" variant="secondary" onPress={moveOn} />
+      )}
+    </FormPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {gap: 6},
+});

@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactNode} from 'react';
+import {PillButton} from '../../components/PillButton';
+import {Row} from '../../components/Row';
+import {MoveRollsSheet, useCanMoveRolls} from './MoveRollsSheet';
+
+type Props = {roomId?: string};
+
+/** "Count rolls" and "Move rolls", for one room or the whole home. */
+export function StockTools({roomId}: Props): ReactNode {
+  const navigation = useNavigation();
+  const canMove = useCanMoveRolls();
+  const [isMoving, setIsMoving] = useState(false);
+  return (
+    <Row>
+      <PillButton
+        icon="counter"
+        title="Count rolls"
+        onPress={() => navigation.navigate('CountRolls', {roomId})}
+      />
+      {canMove && (
+        <PillButton
+          icon="swap-horizontal"
+          title="Move rolls"
+          onPress={() => setIsMoving(true)}
+        />
+      )}
+      {canMove && isMoving && (
+        <MoveRollsSheet roomId={roomId} onClose={() => setIsMoving(false)} />
+      )}
+    </Row>
+  );
+}

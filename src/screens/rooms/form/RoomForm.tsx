@@ -1,0 +1,99 @@
+import {useState, type ReactNode} from 'react';
+import {ChoiceField} from '../../../components/form/ChoiceField';
+import {Form} from '../../../components/form/Form';
+import {SubmitButton} from '../../../components/form/SubmitButton';
+import {TextField} from '../../../components/form/TextField';
+import {useApp, useHousehold} from '../../../context/AppContext';
+import {productsByTitle, productTitle} from '../../../domain/products';
+import {roomForm} from '../../../domain/roomForms';
+import {countOf} from '../../../domain/roomLog';
+import {addRoom, editRoom, type NewRoom} from '../../../store/roomActions';
+import {activeHousehold} from '../../../store/selectors';
+import type {Household} from '../../../types/household';
+import type {Room} from '../../../types/records';
+import {BLANK_BASICS, RoomBasicsFields} from '../RoomBasicsFields';
+
+const BLANK_ROOM = {
+  ...BLANK_BASICS,
+  isStorage: false,
+  capacity: '',
+  defaultProductId: '',
+};
+
+const KINDS = [
+  {value: false, label: 'Bathroom'},
+  {value: true, label: 'Storage'},
+];
+
+type Props = {room?: Room; onSaved(): void};
+
+export function RoomForm({room, onSaved}: Props): ReactNode {
+  const app = useApp();
+  const products = useHousehold(household =>
+    productsByTitle(household.products),
+  );
+  const [initial] = useState(() =>
+    room ? asTyped(activeHousehold(app.getState()), room) : BLANK_ROOM,
+  );
+
+  function save(fields: NewRoom): void {
+    if (room) {
+      // Another phone may have logged rolls since the form opened.
+      const isUntouched = fields.rolls === Number(initial.rolls);
+      editRoom(app, room.id, {
+        ...fields,
+        rolls: isUntouched ? undefined : fields.rolls,
+      });
+    } else {
+      addRoom(app, fields);
+    }
+    onSaved();
+  }
+
+  return (
+    <Form schema={roomForm} initialValues={initial} onSubmit={save}>
+      <RoomBasicsFields />
+      <ChoiceField
+        name="isStorage"
+        label="Kind of room"
+        hint="Storage holds the spare rolls that refill your bathrooms."
+        choices={KINDS}
+      />
+      <TextField
+        name="capacity"
+        label="Capacity"
+        placeholder="No limit"
+        hint="The most rolls that fit here. Suggestions stay within it."
+        icon="cupboard-outline"
+        inputMode="numeric"
+      />
+      {products.length > 0 && (
+        <ChoiceField
+          name="defaultProductId"
+          label="Default product"
+          hint="What goes on the list when this room is low."
+          choices={[
+            {value: '', label: 'None'},
+            ...products.map(product => ({
+              value: product.id,
+              label: productTitle(product),
+            })),
+          ]}
+        />
+      )}
+      <SubmitButton />
+    </Form>
+  );
+}
+
+function asTyped(household: Household, room: Room): typeof BLANK_ROOM {
+  const product = household.products.get(room.defaultProductId ?? '');
+  return {
+    name: room.name,
+    rolls: String(countOf(household, room.id)),
+    threshold: String(room.threshold),
+    isStorage: room.isStorage,
+    capacity: String(room.capacity ?? ''),
+    defaultProductId: product?.id ?? '',
+  };
+}

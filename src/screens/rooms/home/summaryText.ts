@@ -1,0 +1,46 @@
+import {firstToRunOut, type Outlook} from '../../../domain/outlook';
+import type {Day} from '../../../types/records';
+import type {Format} from '../../../utils/format';
+import {sum} from '../../../utils/lists';
+import {inDaysText, plural, rollsText} from '../../../utils/words';
+
+/** The lead and the figure read as one sentence. */
+type Summary = {lead: string; figure: string; detail: string};
+
+export function summaryText(
+  {rooms, runOut, hasStorage}: Outlook,
+  format: Format,
+  today: Day,
+): Summary {
+  const total = sum(rooms.map(room => room.rollsLeft));
+  const empty = rooms.filter(room => room.state === 'out');
+  const hasRunOut = hasStorage ? total === 0 : empty.length > 0;
+
+  if (hasRunOut) {
+    const where =
+      empty.length === 1 ? empty[0].room.name : plural(empty.length, 'room');
+    return {
+      lead: 'It’s time to',
+      figure: 'restock',
+      detail: `No rolls left in ${where}`,
+    };
+  }
+  if (!runOut) {
+    return {
+      lead: 'Your run-out date',
+      figure: 'starts with a tap',
+      detail:
+        'Tap −1 for each roll you finish, or just count them now and then.',
+    };
+  }
+  const first = firstToRunOut(rooms);
+  const basis =
+    first && rooms.length > 1 && !hasStorage
+      ? `${first.room.name} first`
+      : `${rollsText(total)} in all`;
+  return {
+    lead: 'Paper runs out',
+    figure: inDaysText(runOut.daysLeft),
+    detail: `${format.day(runOut.day, today)} · ${basis}`,
+  };
+}
