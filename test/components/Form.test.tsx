@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {fireEvent, screen} from '@testing-library/react-native';
+import {useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {z} from 'zod';
+import {Button} from '../../src/components/Button';
 import {Form} from '../../src/components/form/Form';
 import {SubmitButton} from '../../src/components/form/SubmitButton';
 import {TextField} from '../../src/components/form/TextField';
@@ -25,6 +27,22 @@ function PacksForm({onSubmit = jest.fn()}) {
 function FormThatLeaves() {
   const navigation = useNavigation();
   return <PacksForm onSubmit={jest.fn(() => navigation.goBack())} />;
+}
+
+function FormThatDeletes() {
+  const navigation = useNavigation();
+  const [isDeleted, setIsDeleted] = useState(false);
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
+  return isDeleted ? null : (
+    <>
+      <PacksForm />
+      <Button title="Delete" onPress={() => setIsDeleted(true)} />
+    </>
+  );
 }
 
 async function renderForm(onSubmit = jest.fn()) {
@@ -139,6 +157,15 @@ describe('leaving the screen', () => {
 
     await fill('Packs', '3');
     await tap('Save');
+
+    expect(screen.getByRole('button', {name: 'Open'})).toBeOnTheScreen();
+  });
+
+  test('asks nothing once the record has been deleted', async () => {
+    await renderScreen(<FormThatDeletes />);
+
+    await fill('Packs', '3');
+    await tap('Delete');
 
     expect(screen.getByRole('button', {name: 'Open'})).toBeOnTheScreen();
   });
