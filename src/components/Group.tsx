@@ -1,6 +1,7 @@
 import {Divider} from '@rneui/themed';
 import {Children, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useColors} from '../context/ThemeContext';
 import {AppText} from './AppText';
 import {Card} from './Card';
 
@@ -12,6 +13,7 @@ type Props = {
 
 /** A titled card of list rows, with a line between each two. */
 export function Group({title, footnote, children}: Props): ReactNode {
+  const colors = useColors();
   return (
     <View style={styles.group}>
       {!!title && (
@@ -27,7 +29,7 @@ export function Group({title, footnote, children}: Props): ReactNode {
         <View>
           {Children.map(Children.toArray(children), (row, index) => (
             <>
-              {index > 0 && <Divider />}
+              {index > 0 && <Divider color={colors.border} />}
               {row}
             </>
           ))}
