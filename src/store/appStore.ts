@@ -2,13 +2,16 @@ import {v4 as newId} from 'uuid';
 import {createStore} from 'zustand/vanilla';
 import type {StoreApi} from 'zustand/vanilla';
 import {dayAt} from '../domain/days';
+import {SyncEngine} from '../sync/engine';
 import type {Household, Table} from '../types/household';
 import type {Day} from '../types/records';
 import type {NotificationPermission, Services} from '../types/services';
 import {defaultSettings} from '../types/settings';
 import type {Settings} from '../types/settings';
+import type {Sharing} from '../types/sharing';
 import {createWriteQueue} from './saving/writeQueue';
 import type {WriteQueue} from './saving/writeQueue';
+import {createSyncHost} from './sharingHost';
 
 export interface AppState {
   /** `tooNew`: a later version of the app wrote the stored data. */
@@ -16,6 +19,8 @@ export interface AppState {
   today: Day;
   settings: Settings;
   households: Table<Household>;
+  /** By household id. A private household has no entry. */
+  sharing: Table<Sharing>;
   isSaveFailing: boolean;
   /** Where the copies of unreadable values are kept. */
   damagedKeys: string[];
@@ -27,6 +32,7 @@ export interface AppState {
 export interface AppStore extends StoreApi<AppState> {
   services: Services;
   writes: WriteQueue;
+  sync: SyncEngine;
 }
 
 export function createAppStore(services: Services): AppStore {
@@ -35,11 +41,15 @@ export function createAppStore(services: Services): AppStore {
     today: dayAt(services.clock.now()),
     settings: defaultSettings(newId()),
     households: new Map(),
+    sharing: new Map(),
     isSaveFailing: false,
     damagedKeys: [],
   }));
   const writes = createWriteQueue(services.storage, isSaveFailing =>
     store.setState({isSaveFailing}),
   );
-  return {...store, services, writes};
+  // The store and the engine each hold the other, so one is completed late.
+  const app = {...store, services, writes} as AppStore;
+  app.sync = new SyncEngine(createSyncHost(app));
+  return app;
 }

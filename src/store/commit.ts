@@ -14,7 +14,10 @@ export type Undo = () => void;
 /** Records one user action. It shows at once, and is saved in the background. */
 export function commit(app: AppStore, householdId: string, draft: Draft): void {
   const household = requireHousehold(app, householdId);
-  saveChanges(app, household, [toChange(app, household, draft)]);
+  const change = toChange(app, household, draft);
+  const outbox = app.sync.shared.get(householdId)?.outbox;
+  saveChanges(app, household, [change], outbox?.entryFor(change));
+  outbox?.add(change);
 }
 
 export function toChange(
@@ -26,6 +29,7 @@ export function toChange(
     changeId: newId(),
     now: app.services.clock.now(),
     deviceId: app.getState().settings.deviceId,
+    memberId: app.getState().sharing.get(household.id)?.uid,
   });
 }
 

@@ -14,6 +14,7 @@ import type {NewRoom} from './roomActions';
 import {changedEntries} from './saving/changedEntries';
 import {FORMAT_KEY, householdIdIn, listingKey} from './saving/keys';
 import {changeSettings} from './settingsActions';
+import {makePrivate} from './sharingActions';
 
 /** Adds a household, with its first room if given, and switches to it. */
 export function addHousehold(
@@ -74,11 +75,12 @@ export function editHousehold(
   commit(app, householdId, {records: [{...details, ...edits}]});
 }
 
-/** Removes a household from this phone only. */
+/** Removes a household from this phone. A shared one is first made private. */
 export function forgetHousehold(
   app: AppStore,
   householdId: string,
 ): Promise<void> {
+  makePrivate(app, householdId);
   // Unlisted first, so that the next start finishes what a kill cuts short.
   app.writes.remove([listingKey(householdId)]);
   const households = new Map(app.getState().households);

@@ -33,6 +33,7 @@ async function readState(app: AppStore): Promise<Partial<AppState>> {
   const keys = groupBy(await app.services.storage.getAllKeys(), isDamagedKey);
   app.setState({damagedKeys: keys.get(true) ?? []});
   const settings = await readValues(app, [SETTINGS_KEY], settingsSchema);
+  await app.sync.load(keys.get(false) ?? []);
   return {
     status: 'ready',
     settings: settings.get(SETTINGS_KEY) ?? app.getState().settings,

@@ -3,6 +3,7 @@ import type {AppStore} from './appStore';
 import {loadStoredData} from './load';
 import {watchNotificationPermission} from './notificationPermission';
 import {watchReminders} from './reminders';
+import {watchSharing} from './sharingWatcher';
 import {watchToday} from './today';
 
 /** Loads the stored data and starts the background work. Returns a way to stop. */
@@ -12,6 +13,7 @@ export function startApp(app: AppStore): () => void {
     watchAppearance(app),
     watchNotificationPermission(app),
     watchReminders(app),
+    watchSharing(app),
     app.writes.stopRetrying,
   ];
   loadStoredData(app);

@@ -52,7 +52,11 @@ export interface Observer<Value> {
  * reports only what the server has confirmed, and returns a way to stop. While
  * offline, `saveProfile` and `sendParcel` stay pending.
  */
-export type Cloud = CloudAccount & CloudFunctions & CloudMembers & CloudParcels;
+export interface Cloud
+  extends CloudAccount, CloudFunctions, CloudMembers, CloudParcels {
+  /** Pauses listeners and pending writes, or resumes them without delay. */
+  setOnline(isOnline: boolean): Promise<void>;
+}
 
 export interface CloudAccount {
   /** The uid of this phone's anonymous account, which is made if need be. */
@@ -71,10 +75,13 @@ export interface CloudFunctions {
   rotateKey(serverId: string, rotation: Rotation): Promise<void>;
 }
 
+/** It is `unknown` for as long as the server cannot be reached. */
+export type Membership = 'member' | 'gone' | 'unknown';
+
 export interface CloudMembers {
   isMember(serverId: string): Promise<boolean>;
   readMembers(serverId: string): Promise<CloudMember[]>;
-  watchIsMember(serverId: string, observer: Observer<boolean>): () => void;
+  watchMembership(serverId: string, observer: Observer<Membership>): () => void;
   watchHousehold(
     serverId: string,
     observer: Observer<CloudHousehold>,
@@ -121,6 +128,8 @@ export type CloudFailure =
   | (typeof REFUSALS)[number]
   /** By the database's rules, which give no reason. */
   | 'denied'
+  | 'notSetUp'
+  | 'offline'
   | 'signInFailed'
   | 'unreachable';
 

@@ -1,5 +1,9 @@
 import type {Auth} from 'firebase/auth';
-import type {Firestore} from 'firebase/firestore';
+import {
+  disableNetwork,
+  enableNetwork,
+  type Firestore,
+} from 'firebase/firestore';
 import type {Functions} from 'firebase/functions';
 import type {Cloud} from '../../types/cloud';
 import {accountCalls} from './account';
@@ -20,5 +24,7 @@ export function createFirebaseCloud(clients: FirebaseClients): Cloud {
     ...functionCalls(functions),
     ...memberCalls(firestore, auth),
     ...parcelCalls(firestore, auth),
+    setOnline: isOnline =>
+      isOnline ? enableNetwork(firestore) : disableNetwork(firestore),
   };
 }

@@ -16,6 +16,7 @@ import type {
   CloudHousehold,
   CloudMember,
   CloudMembers,
+  Membership,
   Observer,
 } from '../../types/cloud';
 import {signedInUid} from './account';
@@ -28,6 +29,13 @@ function toMembers(snapshot: QuerySnapshot): CloudMember[] {
     return {uid, role, joinedAt: joinedAt.toMillis(), grant, profile};
   });
   return members.sort((a, b) => a.joinedAt - b.joinedAt);
+}
+
+function toMembership(member: DocumentSnapshot): Membership {
+  if (member.metadata.fromCache) {
+    return 'unknown';
+  }
+  return member.exists() ? 'member' : 'gone';
 }
 
 function watchWithMembers(
@@ -91,15 +99,11 @@ export function memberCalls(firestore: Firestore, auth: Auth): CloudMembers {
     readMembers: serverId =>
       getDocsFromServer(membersOf(serverId)).then(toMembers, throwCloudError),
 
-    watchIsMember: (serverId, observer) =>
+    watchMembership: (serverId, observer) =>
       onSnapshot(
         ownMember(serverId),
         {includeMetadataChanges: true},
-        member => {
-          if (!member.metadata.fromCache) {
-            observer.next(member.exists());
-          }
-        },
+        member => observer.next(toMembership(member)),
         error => observer.error(toCloudError(error)),
       ),
 

@@ -36,6 +36,7 @@ function toTimestamp(at: number): Timestamp {
 
 function watchAdded(parcels: Query, observer: Observer<Parcel[]>): () => void {
   const unreported = new Map<string, Parcel>();
+  let wasConfirmed = false;
   return onSnapshot(
     parcels,
     {includeMetadataChanges: true},
@@ -47,10 +48,12 @@ function watchAdded(parcels: Query, observer: Observer<Parcel[]>): () => void {
         }
       }
       // A snapshot from the cache may have gaps, which a cursor would jump.
-      if (!snapshot.metadata.fromCache) {
+      const isConfirmed = !snapshot.metadata.fromCache;
+      if (isConfirmed && (unreported.size > 0 || !wasConfirmed)) {
         observer.next([...unreported.values()].sort((a, b) => a.at - b.at));
         unreported.clear();
       }
+      wasConfirmed = isConfirmed;
     },
     error => observer.error(toCloudError(error)),
   );

@@ -1,0 +1,115 @@
+import {v4 as newId} from 'uuid';
+import {z} from 'zod';
+import {RuleError} from '../domain/ruleError';
+import {failedWith, REFUSALS} from '../types/cloud';
+import type {Invite} from './crypto/invites';
+import {newKeyring} from './crypto/keyring';
+import type {Keyring} from './crypto/keyring';
+import {sealProfile} from './crypto/profiles';
+import type {SyncEngine} from './engine';
+import {isShutOut, linkEntry, newLink} from './links';
+import {sharingKey} from './storageKeys';
+import {eraseKeyring, loadKeyring, saveKeyring} from './storedKeyring';
+
+/** Stored before the server is asked. The invite's key goes in the keychain. */
+export const joinSchema = z.object({
+  serverId: z.string(),
+  code: z.string(),
+  epoch: z.int(),
+  displayName: z.string(),
+});
+
+type Join = z.infer<typeof joinSchema>;
+
+/** Gives the household's id on this phone. A failure leaves nothing behind. */
+export async function join(
+  engine: SyncEngine,
+  invite: Invite,
+  displayName: string,
+): Promise<string> {
+  const {writes, services} = engine.host;
+  const {serverId, code, epoch} = invite;
+  requireNotIn(engine, serverId);
+  engine.joiningIds.add(serverId);
+  const intent = {serverId, code, epoch, displayName};
+  try {
+    await writes.save({[sharingKey(serverId, 'join')]: JSON.stringify(intent)});
+    const keyring = newKeyring(invite);
+    await saveKeyring(services.keychain, serverId, keyring);
+    return await redeem(engine, intent, keyring);
+  } finally {
+    await forgetJoin(engine, serverId);
+  }
+}
+
+/** Finishes a join that a kill cut short, if it can still be finished. */
+export async function resumeJoin(
+  engine: SyncEngine,
+  intent: Join,
+): Promise<void> {
+  const {keychain} = engine.host.services;
+  const keyring = await loadKeyring(keychain, intent.serverId);
+  try {
+    if (keyring?.keys.has(intent.epoch)) {
+      await redeem(engine, intent, keyring);
+    }
+  } catch (error) {
+    if (!failedWith(error, ...REFUSALS)) {
+      throw error;
+    }
+  }
+  await forgetJoin(engine, intent.serverId);
+}
+
+function requireNotIn(engine: SyncEngine, serverId: string): void {
+  const shared = engine.withServerId(serverId);
+  if (shared && !isShutOut(shared.link)) {
+    throw new RuleError('You are already a member of this household.');
+  }
+  if (engine.joiningIds.has(serverId) || engine.errands.has(serverId)) {
+    throw new RuleError(
+      'This phone is still joining or leaving this household. Try again in a moment.',
+    );
+  }
+}
+
+async function redeem(
+  engine: SyncEngine,
+  {serverId, code, displayName}: Join,
+  keyring: Keyring,
+): Promise<string> {
+  const {cloud, uid} = await engine.connection.signIn();
+  const profile = sealProfile(keyring, uid, displayName);
+  await cloud.redeemInvite(serverId, code, profile);
+  const membership = {phase: 'member', uid, displayName} as const;
+
+  // A phone that was shut out carries on with its copy and its outbox.
+  const known = engine.withServerId(serverId);
+  if (known) {
+    await known.retrier.stop();
+    await known.updateLink(membership);
+    known.retrier.start();
+    return known.link.householdId;
+  }
+
+  const link = newLink({...membership, serverId, householdId: newId()});
+  const saved = engine.host.addEmptyHousehold(
+    link.householdId,
+    linkEntry(link),
+  );
+  engine.add(link).retrier.start();
+  await saved;
+  return link.householdId;
+}
+
+async function forgetJoin(engine: SyncEngine, serverId: string): Promise<void> {
+  const {writes, services} = engine.host;
+  try {
+    if (!engine.withServerId(serverId)) {
+      await eraseKeyring(services.keychain, serverId);
+    }
+    await writes.remove([sharingKey(serverId, 'join')]);
+  } finally {
+    engine.joiningIds.delete(serverId);
+  }
+}

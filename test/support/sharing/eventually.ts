@@ -1,0 +1,17 @@
+const PATIENCE = 90_000;
+const PAUSE = 10;
+
+/** Repeats a check until it passes. A slow machine only makes it wait longer. */
+export async function eventually(check: () => unknown) {
+  const deadline = Date.now() + PATIENCE;
+  while (true) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) {
+        throw error;
+      }
+      await new Promise(resolve => setTimeout(resolve, PAUSE));
+    }
+  }
+}
