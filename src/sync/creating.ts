@@ -1,5 +1,5 @@
 import {contentsOf} from '../domain/contents';
-import {yieldToScreen} from '../utils/yieldToScreen';
+import {yieldToScreen} from '../utils/slices';
 import type {Account} from './connection';
 import {newKeyring} from './crypto/keyring';
 import {sealProfile} from './crypto/profiles';

@@ -1,5 +1,5 @@
 import type {Parcel} from '../types/cloud';
-import {yieldToScreen} from '../utils/yieldToScreen';
+import {yieldToScreen} from '../utils/slices';
 import {packBySize} from './packing';
 import type {Session} from './session';
 
