@@ -49,9 +49,10 @@ async function readLogs(
   const pagesByRoom = new Map<string, UsageEvent[][]>();
   stored.forEach((events, key) => {
     if (events.length > 0) {
-      const [roomId, pageNumber] = key.slice(prefix.length).split('/');
+      const {roomId} = events[0];
+      const pageNumber = Number(key.split('/').pop());
       const pages = pagesByRoom.get(roomId) ?? [];
-      pages[Number(pageNumber)] = events;
+      pages[pageNumber] = events;
       pagesByRoom.set(roomId, pages);
     }
   });
