@@ -4,11 +4,12 @@ import type {
   Money,
   Product,
   Purchase,
-  UsageEvent,
 } from '../../types/records';
 import {MONEY_SCALE} from '../../utils/money';
 import {awayDaysOf} from '../away';
 import {dayAt, toDayNumber} from '../days';
+import {latestEntries} from '../history';
+import type {HistoryEntry} from '../history';
 import {detailsOf} from '../household';
 import {roomOutlookOf} from '../outlook';
 import type {RoomOutlook} from '../outlook';
@@ -16,8 +17,7 @@ import {isBulk, unitPricesOf} from '../prices';
 import {productsByTitle, productTitle} from '../products';
 import {newestPurchasesFirst} from '../purchases';
 import {clockTimeAt} from '../reminders/quietHours';
-import {countAfter} from '../replay';
-import {eventsOf, logOf} from '../roomLog';
+import {logOf} from '../roomLog';
 import {roomsInOrder} from '../rooms';
 import type {Cell} from './text';
 
@@ -27,25 +27,20 @@ export interface Sheet<Item> {
   columns: Record<string, (item: Item) => Cell>;
 }
 
-interface Step {
-  event: UsageEvent;
-  before: number;
-  after: number;
-}
-
-export function usageSheet(household: Household): Sheet<Step> {
+export function usageSheet(household: Household): Sheet<HistoryEntry> {
   const {rooms, members} = household;
   return {
     items: [...rooms.keys()]
-      .flatMap(roomId => stepsOf(eventsOf(logOf(household, roomId))))
+      .flatMap(roomId => latestEntries(logOf(household, roomId), Infinity))
+      .reverse()
       .sort((a, b) => a.event.order - b.event.order),
     columns: {
       Date: ({event}) => dayAt(event.at),
       Time: ({event}) => clockTimeAt(event.at),
       Room: ({event}) => rooms.get(event.roomId)?.name,
       Event: ({event}) => event.kind,
-      Change: ({before, after}) => after - before,
-      'Rolls after': ({after}) => after,
+      Change: ({change}) => change,
+      'Rolls after': ({countAfter}) => countAfter,
       'Logged by': ({event}) =>
         members.get(event.byMemberId ?? '')?.displayName,
       'Room ID': ({event}) => event.roomId,
@@ -123,15 +118,6 @@ export function productsSheet(household: Household): Sheet<Product> {
       'Product ID': ({id}) => id,
     },
   };
-}
-
-function stepsOf(events: UsageEvent[]): Step[] {
-  let count = 0;
-  return events.map(event => {
-    const before = count;
-    count = countAfter(before, event);
-    return {event, before, after: count};
-  });
 }
 
 function amount(money?: Money): Cell {
