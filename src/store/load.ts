@@ -4,7 +4,9 @@ import type {Household} from '../types/household';
 import {settingsSchema} from '../types/settings';
 import {groupBy} from '../utils/lists';
 import type {AppState, AppStore} from './appStore';
+import {finishDeletingAll} from './deleteAll';
 import {
+  DELETING_ALL_KEY,
   FORMAT_KEY,
   householdIdIn,
   isDamagedKey,
@@ -34,6 +36,9 @@ async function readState(app: AppStore): Promise<Partial<AppState>> {
   app.setState({damagedKeys: keys.get(true) ?? []});
   const settings = await readValues(app, [SETTINGS_KEY], settingsSchema);
   await app.sync.load(keys.get(false) ?? []);
+  if (keys.get(false)?.includes(DELETING_ALL_KEY)) {
+    return finishDeletingAll(app);
+  }
   return {
     status: 'ready',
     settings: settings.get(SETTINGS_KEY) ?? app.getState().settings,

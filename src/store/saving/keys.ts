@@ -1,6 +1,8 @@
 export const FORMAT_KEY = 'format';
 export const SETTINGS_KEY = 'settings';
 export const REMINDERS_KEY = 'reminders';
+/** Present from the moment that "Delete all data" is confirmed until it is done. */
+export const DELETING_ALL_KEY = 'deletingAll';
 
 const HOUSEHOLDS = 'household';
 const DAMAGED = '#damaged-';

@@ -1,0 +1,40 @@
+import {v4 as newId} from 'uuid';
+import {defaultSettings} from '../types/settings';
+import type {AppState, AppStore} from './appStore';
+import {DELETING_ALL_KEY} from './saving/keys';
+import {isPendingLeaveKey, leaveAllHouseholds} from './sharingActions';
+
+/** Works offline. The next start finishes what a kill or a failure cuts short. */
+export async function deleteAllData(app: AppStore): Promise<void> {
+  await app.writes.save({[DELETING_ALL_KEY]: JSON.stringify(true)});
+  // No screen may add anything until the intent is gone again.
+  app.setState({status: 'loading'});
+  try {
+    app.setState(await finishDeletingAll(app));
+  } catch {
+    app.setState({status: 'failed'});
+  }
+}
+
+/** Safe to repeat. Gives the state of a fresh install. */
+export async function finishDeletingAll(
+  app: AppStore,
+): Promise<Partial<AppState>> {
+  const {keychain, reminders} = app.services;
+  leaveAllHouseholds(app);
+  for (const name of await keychain.names()) {
+    await keychain.remove(name);
+  }
+  // If this fails, the next plan cancels what is still pending.
+  await reminders.cancelAll().catch(() => {});
+  await app.writes.removeWhere(
+    key => key !== DELETING_ALL_KEY && !isPendingLeaveKey(key),
+  );
+  await app.writes.remove([DELETING_ALL_KEY]);
+  return {
+    status: 'ready',
+    households: new Map(),
+    settings: defaultSettings(newId()),
+    damagedKeys: [],
+  };
+}

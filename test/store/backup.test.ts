@@ -1,0 +1,63 @@
+import {sampleHousehold} from '../../dev/sample/sampleHousehold';
+import {simulateHousehold} from '../../dev/sample/simulateHousehold';
+import {totalsOf} from '../../src/domain/prices';
+import {deleteAllData} from '../../src/store/deleteAll';
+import {exportBackup} from '../../src/store/exportActions';
+import {importHousehold} from '../../src/store/householdActions';
+import {readBackup, restoreBackup} from '../../src/store/restoreActions';
+import {activeOutlook} from '../../src/store/selectors';
+import {homeIn, openHome, openStore, restart} from '../support/store';
+import type {TestStore} from '../support/store';
+
+function figuresOf(app: TestStore) {
+  return {
+    outlook: activeOutlook(app.getState()),
+    spend: totalsOf([...homeIn(app).purchases.values()]),
+  };
+}
+
+test('backup, delete all and restore give the same counts, predictions and spend', async () => {
+  const app = await openStore();
+  await importHousehold(app, sampleHousehold(app.services.clock.now()));
+  const before = figuresOf(app);
+
+  await exportBackup(app);
+  await deleteAllData(app);
+  const [file] = app.services.shareSheet.files;
+  await restoreBackup(app, await readBackup(file.text));
+
+  const after = figuresOf(await restart(app));
+  expect(after.outlook.rooms.map(room => room.rollsLeft)).toEqual([11, 7, 2]);
+  expect(after).toEqual(before);
+});
+
+test('a long history reports its progress in steps', async () => {
+  const app = await openStore();
+  const rooms = [{name: 'Bath', rollsPerDay: 1, threshold: 4}];
+  const now = app.services.clock.now();
+  await importHousehold(
+    app,
+    simulateHousehold({name: 'Inn', seed: 0.1, now, days: 3000, rooms}),
+  );
+  const onProgress = jest.fn();
+
+  await exportBackup(app, onProgress);
+
+  expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
+});
+
+test.each([
+  ['shared', Date.parse('2027-03-10T12:00Z')],
+  ['unknown', Date.parse('2027-03-10T12:00Z')],
+  ['cancelled', undefined],
+] as const)(
+  'after a share that ends as %s, the last backup is at %s',
+  async (outcome, at) => {
+    const app = await openHome();
+    app.services.shareSheet.outcome = outcome;
+
+    await exportBackup(app);
+
+    expect(app.getState().settings.lastBackupAt[homeIn(app).id]).toBe(at);
+  },
+);

@@ -1,0 +1,87 @@
+import {deleteAllData} from '../../src/store/deleteAll';
+import {addHousehold} from '../../src/store/householdActions';
+import {loadStoredData} from '../../src/store/load';
+import {changeSettings} from '../../src/store/settingsActions';
+import {
+  backgroundWork,
+  launchHome,
+  pendingIn,
+  relaunch,
+} from '../support/runningStore';
+
+async function usedPhone() {
+  const app = await launchHome();
+  addHousehold(app, 'Cabin', {name: 'Loo', rolls: 1, threshold: 4});
+  changeSettings(app, {leadDays: 7});
+  await app.services.keychain.set('some-key', 'secret');
+  await backgroundWork();
+  return app;
+}
+
+test('it leaves nothing in storage', async () => {
+  const app = await usedPhone();
+
+  await deleteAllData(app);
+  await backgroundWork();
+
+  expect(app.services.storage.entries).toEqual({});
+});
+
+test('it leaves nothing in the keychain', async () => {
+  const app = await usedPhone();
+
+  await deleteAllData(app);
+
+  expect(await app.services.keychain.names()).toEqual([]);
+});
+
+test('it leaves no reminder', async () => {
+  const app = await usedPhone();
+
+  await deleteAllData(app);
+
+  expect(await pendingIn(app)).toEqual([]);
+});
+
+test('it puts the settings back to their defaults', async () => {
+  const app = await usedPhone();
+
+  await deleteAllData(app);
+
+  expect(app.getState().settings.leadDays).toBe(3);
+});
+
+test.each([2, 3])(
+  'the next start finishes it after a kill at write %i',
+  async write => {
+    const app = await usedPhone();
+    app.services.storage.killAtWrite(write);
+
+    deleteAllData(app);
+    const restarted = await relaunch(app);
+
+    expect(restarted.services.storage.entries).toEqual({});
+  },
+);
+
+test('Retry finishes it after the keychain failed', async () => {
+  const app = await usedPhone();
+  jest
+    .spyOn(app.services.keychain, 'remove')
+    .mockRejectedValueOnce(new Error('The keychain is locked'));
+  await deleteAllData(app);
+  expect(app.getState().status).toBe('failed');
+
+  await loadStoredData(app);
+
+  expect(await app.services.keychain.names()).toEqual([]);
+});
+
+test('a home added afterwards survives the next start', async () => {
+  const app = await usedPhone();
+  await deleteAllData(app);
+
+  addHousehold(app, 'New home');
+
+  expect((await relaunch(app)).getState().households.size).toBe(1);
+});
