@@ -24,8 +24,10 @@ export function homeStateOf({rooms}: Outlook): StockState {
 export function checkHomeNameIsFree(
   households: Table<Household>,
   name: string,
+  renamed?: Household,
 ): void {
-  if (isTaken(households, name)) {
+  const keepsItsName = renamed !== undefined && hasName(renamed, name);
+  if (!keepsItsName && isTaken(households, name)) {
     throw new RuleError(`You already have a home called “${name}”.`, 'name');
   }
 }
@@ -45,7 +47,9 @@ export function freeHomeName(
 }
 
 function isTaken(households: Table<Household>, name: string): boolean {
-  return [...households.values()].some(
-    home => comparableName(detailsOf(home).name) === comparableName(name),
-  );
+  return [...households.values()].some(household => hasName(household, name));
+}
+
+function hasName(household: Household, name: string): boolean {
+  return comparableName(detailsOf(household).name) === comparableName(name);
 }

@@ -9,8 +9,10 @@ import {Icon, type IconName} from '../components/Icon';
 import {fonts, sizes, textStyles} from '../context/theme';
 import {useColors} from '../context/ThemeContext';
 import {HomeScreen} from '../screens/rooms/HomeScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {tabLayout} from './layouts';
-import type {TabRoutes} from './types';
+import type {ScreenProps, TabRoutes} from './types';
+import {useReminderTaps} from './useReminderTaps';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -31,9 +33,10 @@ function withIcon(name: IconName): BottomTabNavigationOptions {
   };
 }
 
-export function Tabs(): ReactNode {
+export function Tabs({navigation}: ScreenProps<'Tabs'>): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useReminderTaps(navigation);
   return (
     <Tab.Navigator
       screenLayout={tabLayout}
@@ -46,6 +49,11 @@ export function Tabs(): ReactNode {
         name="Home"
         component={HomeScreen}
         options={withIcon('home')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={withIcon('cog')}
       />
     </Tab.Navigator>
   );

@@ -11,6 +11,10 @@ import {ArchivedRoomsScreen} from '../screens/rooms/ArchivedRoomsScreen';
 import {CountRollsScreen} from '../screens/rooms/CountRollsScreen';
 import {RoomDetailScreen} from '../screens/rooms/RoomDetailScreen';
 import {RoomFormScreen} from '../screens/rooms/RoomFormScreen';
+import {AboutScreen} from '../screens/settings/AboutScreen';
+import {CurrencyScreen} from '../screens/settings/CurrencyScreen';
+import {HouseholdFormScreen} from '../screens/settings/HouseholdFormScreen';
+import {RestoreScreen} from '../screens/settings/RestoreScreen';
 import {StartupScreen} from '../screens/StartupScreen';
 import {stackLayout} from './layouts';
 import {Tabs} from './Tabs';
@@ -64,6 +68,15 @@ export function AppNavigator(): ReactNode {
             component={CountRollsScreen}
             options={{title: 'Count rolls'}}
           />
+          <Stack.Screen
+            name="HouseholdForm"
+            component={HouseholdFormScreen}
+            options={({route}) => ({
+              title: route.params.householdId ? 'Edit home' : 'Add home',
+            })}
+          />
+          <Stack.Screen name="Currency" component={CurrencyScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
         </>
       ) : (
         <Stack.Screen
@@ -72,6 +85,11 @@ export function AppNavigator(): ReactNode {
           options={noHeader}
         />
       )}
+      <Stack.Screen
+        name="Restore"
+        component={RestoreScreen}
+        options={{title: 'Restore a backup'}}
+      />
     </Stack.Navigator>
   );
 }

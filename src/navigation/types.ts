@@ -7,6 +7,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Home: undefined;
+  Settings: undefined;
 };
 
 /** Params are ids, never records: a record may change while its screen is open. */
@@ -17,6 +18,10 @@ export type StackRoutes = {
   RoomForm: {roomId?: string} | undefined;
   ArchivedRooms: undefined;
   CountRolls: {roomId?: string} | undefined;
+  HouseholdForm: {householdId?: string};
+  Currency: undefined;
+  Restore: undefined;
+  About: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

@@ -5,7 +5,6 @@ import type {
   ReminderScheduler,
   ReminderTarget,
 } from '../../src/types/services';
-import {createListeners} from './listeners';
 
 export class FakeReminders implements ReminderScheduler {
   permission: NotificationPermission = 'granted';
@@ -15,7 +14,8 @@ export class FakeReminders implements ReminderScheduler {
   scheduled: Reminder[] = [];
   cancelledIds: string[] = [];
   private kept: Reminder[] = [];
-  private taps = createListeners<[ReminderTarget]>();
+  private tapListener?: (target: ReminderTarget) => void;
+  private waitingTaps: ReminderTarget[] = [];
   private clock: Clock;
 
   constructor(clock: Clock) {
@@ -62,9 +62,22 @@ export class FakeReminders implements ReminderScheduler {
     return this.permission;
   }
 
-  onOpen = this.taps.add;
+  onOpen(listener: (target: ReminderTarget) => void) {
+    this.tapListener = listener;
+    this.waitingTaps.splice(0).forEach(target => listener(target));
+    return () => {
+      this.tapListener = undefined;
+    };
+  }
 
-  tap = this.taps.notify;
+  /** A tap waits until the app listens, as the one that starts it does. */
+  tap(target: ReminderTarget) {
+    if (this.tapListener) {
+      this.tapListener(target);
+    } else {
+      this.waitingTaps.push(target);
+    }
+  }
 
   private dropPending(reminderId: string) {
     const others = this.pending.filter(({id}) => id !== reminderId);

@@ -1,10 +1,5 @@
 import type {Household} from '../../types/household';
-import type {
-  Day,
-  Money,
-  Product,
-  Purchase,
-} from '../../types/records';
+import type {Day, Money, Product, Purchase} from '../../types/records';
 import {MONEY_SCALE} from '../../utils/money';
 import {awayDaysOf} from '../away';
 import {dayAt, toDayNumber} from '../days';

@@ -4,15 +4,20 @@ import {Card} from '../../components/Card';
 import {Form} from '../../components/form/Form';
 import {FormPage} from '../../components/form/FormPage';
 import {SubmitButton} from '../../components/form/SubmitButton';
+import {Group} from '../../components/Group';
+import {ListRow} from '../../components/ListRow';
 import {StorageBanner} from '../../components/StorageBanner';
 import {useApp} from '../../context/AppContext';
 import {firstRoomForm} from '../../domain/roomForms';
+import type {ScreenProps} from '../../navigation/types';
 import {addHousehold} from '../../store/householdActions';
 import {BLANK_BASICS, RoomBasicsFields} from '../rooms/RoomBasicsFields';
 import {Welcome} from './Welcome';
 
 /** Says why notifications help. The store asks for them once there is a household. */
-export function OnboardingScreen(): ReactNode {
+export function OnboardingScreen({
+  navigation,
+}: ScreenProps<'Onboarding'>): ReactNode {
   const app = useApp();
   return (
     <FormPage>
@@ -31,6 +36,13 @@ export function OnboardingScreen(): ReactNode {
         </AppText>
         <SubmitButton title="Get started" />
       </Form>
+      <Group title="Already using Spareroll?">
+        <ListRow
+          icon="backup-restore"
+          title="Restore a backup"
+          onPress={() => navigation.navigate('Restore')}
+        />
+      </Group>
     </FormPage>
   );
 }

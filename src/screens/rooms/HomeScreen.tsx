@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {AddButton} from '../../components/AddButton';
 import {EmptyState} from '../../components/EmptyState';
+import {RemindersOffBanner} from '../../components/RemindersOffBanner';
 import {usePagePadding} from '../../components/usePagePadding';
 import {useHousehold} from '../../context/AppContext';
 import {sizes} from '../../context/theme';
@@ -30,6 +31,7 @@ export function HomeScreen({navigation}: TabProps<'Home'>): ReactNode {
           rooms.length > 0 ? (
             <View style={styles.header}>
               <RunOutSummary />
+              <RemindersOffBanner />
               <StockTools />
             </View>
           ) : null

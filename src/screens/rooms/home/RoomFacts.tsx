@@ -4,10 +4,10 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Row} from '../../../components/Row';
 import {Touchable} from '../../../components/Touchable';
+import {STATE_LOOKS, StateBadge} from '../../../components/StateBadge';
 import {useFormat, useToday} from '../../../context/AppContext';
 import type {RoomOutlook} from '../../../domain/outlook';
 import {rollsText} from '../../../utils/words';
-import {STATE_LOOKS, StateBadge} from '../StateBadge';
 import {StockBar} from '../StockBar';
 import {countText, estimateText, runOutText} from '../stockText';
 

@@ -1,0 +1,75 @@
+import {useState, type ReactNode} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {EmptyState} from '../../components/EmptyState';
+import {Group} from '../../components/Group';
+import {ListRow} from '../../components/ListRow';
+import {usePagePadding} from '../../components/usePagePadding';
+import {useApp, useHousehold} from '../../context/AppContext';
+import {sizes} from '../../context/theme';
+import {currencyName, findCurrencies} from '../../domain/currencies';
+import {detailsOf} from '../../domain/household';
+import type {ScreenProps} from '../../navigation/types';
+import {editHousehold} from '../../store/householdActions';
+import {SearchBox} from './SearchBox';
+
+export function CurrencyScreen({
+  navigation,
+}: ScreenProps<'Currency'>): ReactNode {
+  const app = useApp();
+  const padding = usePagePadding();
+  const householdId = useHousehold(household => household.id);
+  const {currency} = useHousehold(detailsOf);
+  const [search, setSearch] = useState('');
+
+  function choose(code: string): void {
+    editHousehold(app, householdId, {currency: code});
+    navigation.popTo('Tabs');
+  }
+
+  return (
+    <>
+      <View style={[padding, styles.top]}>
+        <SearchBox
+          label="Search currencies"
+          value={search}
+          onChange={setSearch}
+        />
+        <AppText variant="caption" color="secondaryText">
+          Prices keep their numbers. Nothing is converted.
+        </AppText>
+      </View>
+      <FlatList
+        data={findCurrencies(search, [currency, app.services.locale.currency])}
+        keyExtractor={code => code}
+        renderItem={({item: code}) => (
+          <Group>
+            <ListRow
+              icon={code === currency ? 'radiobox-marked' : 'radiobox-blank'}
+              iconColor={code === currency ? 'primaryText' : 'secondaryText'}
+              title={currencyName(code)}
+              subtitle={code === currency ? 'In use' : undefined}
+              value={code}
+              onPress={() => choose(code)}
+            />
+          </Group>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title="No currency found"
+            hint="Try its name or its three letters, such as Euro or EUR."
+          />
+        }
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[padding, styles.list]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {paddingBottom: sizes.gap},
+  list: {paddingTop: 0},
+});

@@ -1,0 +1,93 @@
+import {useEffect, type ReactNode} from 'react';
+import {Button} from '../../components/Button';
+import {Form} from '../../components/form/Form';
+import {FormPage} from '../../components/form/FormPage';
+import {SubmitButton} from '../../components/form/SubmitButton';
+import {TextField} from '../../components/form/TextField';
+import {showToast} from '../../components/toast';
+import {useApp, useAppState} from '../../context/AppContext';
+import {useConfirm} from '../../context/ConfirmContext';
+import {checkHomeNameIsFree, homeFormSchema} from '../../domain/homes';
+import {detailsOf} from '../../domain/household';
+import type {ScreenProps} from '../../navigation/types';
+import {
+  addHousehold,
+  editHousehold,
+  forgetHousehold,
+} from '../../store/householdActions';
+import type {Household} from '../../types/household';
+import {sharingWarnings} from './sharingWarnings';
+
+type Props = ScreenProps<'HouseholdForm'>;
+
+export function HouseholdFormScreen({navigation, route}: Props): ReactNode {
+  const app = useApp();
+  const confirm = useConfirm();
+  const {householdId} = route.params;
+  const edited = useAppState(state => state.households.get(householdId ?? ''));
+  const isDeleted = householdId !== undefined && !edited;
+
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
+
+  function save({name}: {name: string}): void {
+    checkHomeNameIsFree(app.getState().households, name, edited);
+    if (edited) {
+      editHousehold(app, edited.id, {name});
+      navigation.goBack();
+    } else {
+      addHousehold(app, name);
+      navigation.popTo('Tabs', {screen: 'Home'});
+    }
+  }
+
+  async function askToDelete(household: Household): Promise<void> {
+    const {name} = detailsOf(household);
+    const isConfirmed = await confirm({
+      title: `Delete “${name}”?`,
+      message: [
+        'Its rooms, history, purchases and products go from this phone. This can’t be undone.',
+        ...sharingWarnings(app.getState(), [household]),
+      ].join('\n\n'),
+      confirmTitle: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      forgetHousehold(app, household.id);
+      showToast(`Deleted ${name}`);
+    }
+  }
+
+  if (isDeleted) {
+    return null;
+  }
+  return (
+    <FormPage>
+      <Form
+        schema={homeFormSchema}
+        initialValues={{name: edited ? detailsOf(edited).name : ''}}
+        onSubmit={save}>
+        <TextField
+          name="name"
+          label="Home name"
+          hint="Each home has its own rooms, list, products and currency."
+          placeholder="Beach flat"
+          icon="home-outline"
+          autoFocus={!edited}
+        />
+        <SubmitButton />
+        {edited && (
+          <Button
+            title="Delete this home"
+            variant="destructive"
+            icon="trash-can-outline"
+            onPress={() => askToDelete(edited)}
+          />
+        )}
+      </Form>
+    </FormPage>
+  );
+}

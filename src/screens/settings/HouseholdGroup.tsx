@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {Group} from '../../components/Group';
+import {ListRow} from '../../components/ListRow';
+import {useHousehold} from '../../context/AppContext';
+import {currencyName} from '../../domain/currencies';
+import {detailsOf} from '../../domain/household';
+
+export function HouseholdGroup(): ReactNode {
+  const navigation = useNavigation();
+  const householdId = useHousehold(household => household.id);
+  const {name, currency} = useHousehold(detailsOf);
+  return (
+    <Group title="This home">
+      <ListRow
+        icon="home-edit-outline"
+        title="Name"
+        subtitle={name}
+        onPress={() => navigation.navigate('HouseholdForm', {householdId})}
+      />
+      <ListRow
+        icon="cash-multiple"
+        title="Currency"
+        subtitle={currencyName(currency)}
+        value={currency}
+        onPress={() => navigation.navigate('Currency')}
+      />
+      <ListRow
+        icon="archive-outline"
+        title="Archived rooms"
+        onPress={() => navigation.navigate('ArchivedRooms')}
+      />
+    </Group>
+  );
+}
