@@ -22,6 +22,7 @@ const logic = {
   testMatch: ['<rootDir>/test/**/*.test.ts'],
   testPathIgnorePatterns: ['<rootDir>/test/(e2e|firebase|services)/'],
   testEnvironment: '<rootDir>/test/setup/logicEnvironment.js',
+  transform: {'\\.m?[jt]sx?$': 'babel-jest'},
   transformIgnorePatterns: compile(ES_MODULES),
 };
 
