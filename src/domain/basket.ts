@@ -3,6 +3,7 @@ import type {Product} from '../types/records';
 import {sum} from '../utils/lists';
 import type {ListItem} from './listItems';
 import type {Outlook, RoomOutlook} from './outlook';
+import {usualPriceFor} from './products';
 import type {NewPurchase} from './purchases';
 import {packsToBuy, spaceIn} from './topUp';
 
@@ -45,11 +46,11 @@ export function oneTapPurchase({
   packs,
   roomId,
 }: Basket): NewPurchase | undefined {
-  if (!roomId || packs === 0 || product?.usualPrice === undefined) {
+  const pricePaid = usualPriceFor(product, packs);
+  if (!roomId || !product || packs === 0 || pricePaid === undefined) {
     return undefined;
   }
-  const {id: productId, rollsPerPack, usualPrice} = product;
-  const pricePaid = packs * usualPrice;
+  const {id: productId, rollsPerPack} = product;
   return {productId, roomId, packs, rollsPerPack, pricePaid};
 }
 

@@ -61,6 +61,13 @@ export function cheaperFirst(a: UnitPrices, b: UnitPrices): number {
   );
 }
 
+export function bestDeal<T extends Deal>(deals: readonly T[]): T | undefined {
+  return deals
+    .filter(deal => deal.pricePaid !== undefined)
+    .map(deal => ({deal, ...unitPricesOf(deal)}))
+    .sort(cheaperFirst)[0]?.deal;
+}
+
 /** -0.1 for a price 10% under the usual one. By sheets where both are known. */
 export function priceDifference(
   price: UnitPrices,

@@ -3,7 +3,7 @@ import type {Day, Money, Purchase} from '../types/records';
 import {compareText, groupBy} from '../utils/lists';
 import {memoize} from '../utils/memoize';
 import {dateOf, dayAt} from './days';
-import {cheaperFirst, totalsOf, unitPricesOf} from './prices';
+import {totalsOf} from './prices';
 import type {UnitPrices} from './prices';
 import {productTitle} from './products';
 import {logOf, tallyOf} from './roomLog';
@@ -13,7 +13,7 @@ import {RuleError} from './ruleError';
 const USUAL_PRICE_SAMPLE = 10;
 
 /** A date picker can be spun back past 1970, which no record can hold. */
-export const EARLIEST_PURCHASE_DAY: Day = '2000-01-01';
+const EARLIEST_PURCHASE_DAY: Day = '2000-01-01';
 
 export interface NewPurchase {
   productId?: string;
@@ -55,15 +55,6 @@ export const usualPricesOf = memoize(
         .slice(0, USUAL_PRICE_SAMPLE),
     ),
 );
-
-export function bestPriced(
-  purchases: readonly Purchase[],
-): Purchase | undefined {
-  return purchases
-    .filter(purchase => purchase.pricePaid !== undefined)
-    .map(purchase => ({purchase, ...unitPricesOf(purchase)}))
-    .sort(cheaperFirst)[0]?.purchase;
-}
 
 /** A later count of the room has already taken in the rolls bought on `day`. */
 export function isAlreadyCounted(

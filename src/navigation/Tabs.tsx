@@ -6,10 +6,13 @@ import type {ReactNode} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {HouseholdStrip} from '../components/HouseholdStrip';
 import {Icon, type IconName} from '../components/Icon';
+import {useAppState} from '../context/AppContext';
 import {fonts, sizes, textStyles} from '../context/theme';
 import {useColors} from '../context/ThemeContext';
 import {HomeScreen} from '../screens/rooms/HomeScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {ListScreen} from '../screens/shopping/ListScreen';
+import {activeItems} from '../store/listSelectors';
 import {tabLayout} from './layouts';
 import type {ScreenProps, TabRoutes} from './types';
 import {useReminderTaps} from './useReminderTaps';
@@ -36,6 +39,7 @@ function withIcon(name: IconName): BottomTabNavigationOptions {
 export function Tabs({navigation}: ScreenProps<'Tabs'>): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const itemCount = useAppState(state => activeItems(state).length);
   useReminderTaps(navigation);
   return (
     <Tab.Navigator
@@ -43,12 +47,22 @@ export function Tabs({navigation}: ScreenProps<'Tabs'>): ReactNode {
       screenOptions={{
         ...sharedOptions,
         tabBarInactiveTintColor: colors.secondaryText,
+        tabBarBadgeStyle: {
+          fontFamily: fonts.medium,
+          color: colors.onPrimary,
+          backgroundColor: colors.primary,
+        },
         tabBarStyle: {height: sizes.tabBar + insets.bottom},
       }}>
       <Tab.Screen
         name="Home"
         component={HomeScreen}
         options={withIcon('home')}
+      />
+      <Tab.Screen
+        name="List"
+        component={ListScreen}
+        options={{...withIcon('cart'), tabBarBadge: itemCount || undefined}}
       />
       <Tab.Screen
         name="Settings"

@@ -7,6 +7,10 @@ import {useAppState} from '../context/AppContext';
 import {textStyles, type Palette} from '../context/theme';
 import {useColors} from '../context/ThemeContext';
 import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
+import {ProductDetailScreen} from '../screens/products/ProductDetailScreen';
+import {ProductFormScreen} from '../screens/products/ProductFormScreen';
+import {ProductsScreen} from '../screens/products/ProductsScreen';
+import {ScanScreen} from '../screens/products/ScanScreen';
 import {ArchivedRoomsScreen} from '../screens/rooms/ArchivedRoomsScreen';
 import {CountRollsScreen} from '../screens/rooms/CountRollsScreen';
 import {RoomDetailScreen} from '../screens/rooms/RoomDetailScreen';
@@ -15,6 +19,8 @@ import {AboutScreen} from '../screens/settings/AboutScreen';
 import {CurrencyScreen} from '../screens/settings/CurrencyScreen';
 import {HouseholdFormScreen} from '../screens/settings/HouseholdFormScreen';
 import {RestoreScreen} from '../screens/settings/RestoreScreen';
+import {PurchaseFormScreen} from '../screens/shopping/PurchaseFormScreen';
+import {PurchasesScreen} from '../screens/shopping/PurchasesScreen';
 import {StartupScreen} from '../screens/StartupScreen';
 import {stackLayout} from './layouts';
 import {Tabs} from './Tabs';
@@ -67,6 +73,34 @@ export function AppNavigator(): ReactNode {
             name="CountRolls"
             component={CountRollsScreen}
             options={{title: 'Count rolls'}}
+          />
+          <Stack.Screen name="Products" component={ProductsScreen} />
+          <Stack.Screen
+            name="ProductDetail"
+            component={ProductDetailScreen}
+            options={{title: 'Product'}}
+          />
+          <Stack.Screen
+            name="ProductForm"
+            component={ProductFormScreen}
+            options={({route}) => ({
+              title: route.params?.productId ? 'Edit product' : 'Add product',
+            })}
+          />
+          <Stack.Screen
+            name="Scan"
+            component={ScanScreen}
+            options={{title: 'Scan a barcode'}}
+          />
+          <Stack.Screen name="Purchases" component={PurchasesScreen} />
+          <Stack.Screen
+            name="PurchaseForm"
+            component={PurchaseFormScreen}
+            options={({route}) => ({
+              title: route.params?.purchaseId
+                ? 'Edit purchase'
+                : 'Add purchase',
+            })}
           />
           <Stack.Screen
             name="HouseholdForm"

@@ -5,8 +5,15 @@ import type {
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+/** The check-off sheet or the purchase form: where a scanned product goes. */
+export type BuyingPurpose = 'checkOff' | 'purchase';
+
+/** An object, so that each scan is news even if it finds the same product. */
+export type Scanned = {productId: string};
+
 export type TabRoutes = {
   Home: undefined;
+  List: {scanned?: Scanned} | undefined;
   Settings: undefined;
 };
 
@@ -18,6 +25,13 @@ export type StackRoutes = {
   RoomForm: {roomId?: string} | undefined;
   ArchivedRooms: undefined;
   CountRolls: {roomId?: string} | undefined;
+  Products: undefined;
+  ProductDetail: {productId: string};
+  ProductForm:
+    {productId?: string; barcode?: string; purpose?: BuyingPurpose} | undefined;
+  Scan: {purpose: BuyingPurpose | 'catalogue' | 'barcodeField'};
+  Purchases: undefined;
+  PurchaseForm: {purchaseId?: string; scanned?: Scanned} | undefined;
   HouseholdForm: {householdId?: string};
   Currency: undefined;
   Restore: undefined;

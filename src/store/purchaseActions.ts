@@ -25,7 +25,7 @@ export function addPurchase(
   app: AppStore,
   entry: NewPurchase,
   items: ListItem[] = [],
-): Undo {
+): {purchase: Unstamped<Purchase>; undo: Undo} {
   const household = activeHousehold(app.getState());
   const now = app.services.clock.now();
   const {roomId, packs, pricePaid, store, day = dayAt(now)} = entry;
@@ -52,7 +52,7 @@ export function addPurchase(
     itemIds: bought.map(item => item.id),
   };
   commit(app, household.id, {records: [purchase, ...bought], events});
-  return () => takeBack(app, household.id, purchase.id);
+  return {purchase, undo: () => takeBack(app, household.id, purchase.id)};
 }
 
 export function editPurchase(

@@ -142,7 +142,7 @@ describe('three rooms short by 4, 5 and 6 that use a pack of 30', () => {
     });
 
     test('all get their counts back from Undo', () => {
-      const undo = tickFirstBasket(app);
+      const {undo} = tickFirstBasket(app);
       undo();
       expect(counts()).toEqual([4, 3, 2, 0]);
     });

@@ -1,4 +1,5 @@
 import {
+  bestDeal,
   isBulk,
   priceDifference,
   totalsByBrand,
@@ -96,4 +97,13 @@ describe('the difference from a usual price', () => {
   test('is unknown when the usual price is nothing', () => {
     expect(priceDifference({perRoll: 750}, {perRoll: 0})).toBeUndefined();
   });
+});
+
+test('the best deal has the lowest unit price, not the smallest bill', () => {
+  const deals = [
+    {rollsTotal: 6, pricePaid: 4500},
+    {rollsTotal: 12, pricePaid: 8000},
+    {rollsTotal: 18},
+  ];
+  expect(bestDeal(deals)?.pricePaid).toBe(8000);
 });

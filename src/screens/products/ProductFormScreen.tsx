@@ -1,0 +1,98 @@
+import {useMemo, type ReactNode} from 'react';
+import {Button} from '../../components/Button';
+import {Form} from '../../components/form/Form';
+import {FormPage} from '../../components/form/FormPage';
+import {SubmitButton} from '../../components/form/SubmitButton';
+import {Leave} from '../../components/Leave';
+import {
+  useAction,
+  useApp,
+  useCurrency,
+  useHousehold,
+} from '../../context/AppContext';
+import {useConfirm} from '../../context/ConfirmContext';
+import {productById, productTitle} from '../../domain/products';
+import type {ScreenProps} from '../../navigation/types';
+import {
+  addProduct,
+  deleteProduct,
+  editProduct,
+  type NewProduct,
+} from '../../store/productActions';
+import type {Product} from '../../types/records';
+import {ProductFields} from './ProductFields';
+import {productAsTyped, productSchema} from './productSchema';
+import {returnToPurchase} from './returnToPurchase';
+
+export function ProductFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'ProductForm'>): ReactNode {
+  const {productId, barcode, purpose} = route.params ?? {};
+  const app = useApp();
+  const currency = useCurrency();
+  const product = useHousehold(({products}) =>
+    productById(products, productId),
+  );
+  const schema = useMemo(() => productSchema(currency), [currency]);
+
+  function save(fields: NewProduct): void {
+    if (productId) {
+      editProduct(app, productId, fields);
+    }
+    const savedId = productId ?? addProduct(app, fields);
+    if (purpose) {
+      returnToPurchase(navigation, purpose, savedId);
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  function scan(): void {
+    // Cleared, so that scanning the same code again fills it in again.
+    navigation.setParams({barcode: undefined});
+    navigation.navigate('Scan', {purpose: 'barcodeField'});
+  }
+
+  if (productId && !product) {
+    return <Leave />;
+  }
+  return (
+    <FormPage>
+      <Form
+        schema={schema}
+        initialValues={productAsTyped(product ?? {barcode}, currency)}
+        onSubmit={save}>
+        <ProductFields scannedBarcode={barcode} onScan={scan} />
+        <SubmitButton />
+      </Form>
+      {product && <DeleteButton product={product} />}
+    </FormPage>
+  );
+}
+
+function DeleteButton({product}: {product: Product}): ReactNode {
+  const confirm = useConfirm();
+  const run = useAction();
+
+  async function askToDelete(): Promise<void> {
+    const isSure = await confirm({
+      title: `Delete ${productTitle(product)}?`,
+      message:
+        'Its purchases stay in your history. Rooms that use it are left with no default product.',
+      confirmTitle: 'Delete',
+      isDestructive: true,
+    });
+    if (isSure) {
+      run(app => deleteProduct(app, product.id));
+    }
+  }
+
+  return (
+    <Button
+      variant="destructive"
+      title="Delete product"
+      onPress={askToDelete}
+    />
+  );
+}

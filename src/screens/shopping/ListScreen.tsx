@@ -1,0 +1,65 @@
+import {useState, type ReactNode} from 'react';
+import {AddButton} from '../../components/AddButton';
+import {EmptyState} from '../../components/EmptyState';
+import {Page} from '../../components/Page';
+import {Sheet} from '../../components/Sheet';
+import {useToday} from '../../context/AppContext';
+import {useHouseholdOnShow} from '../../context/useHouseholdOnShow';
+import type {Basket} from '../../domain/basket';
+import {shoppingListOf} from '../../domain/shoppingList';
+import type {TabProps} from '../../navigation/types';
+import {AddItemSheet} from './list/AddItemSheet';
+import {BasketCard} from './list/BasketCard';
+import {ListTools} from './list/ListTools';
+import {MovesCard} from './list/MovesCard';
+import {useItemActions} from './list/useItemActions';
+import {NewPurchaseForm} from './purchases/NewPurchaseForm';
+
+export function ListScreen({navigation, route}: TabProps<'List'>): ReactNode {
+  const {toMove, toBuy} = shoppingListOf(useHouseholdOnShow(), useToday());
+  const [isAdding, setIsAdding] = useState(false);
+  // Kept as it was when tapped: if someone else checks it off meanwhile, both
+  // packs were still bought.
+  const [checkingOff, setCheckingOff] = useState<Basket>();
+  const actions = useItemActions(setCheckingOff);
+
+  function closeCheckOff(): void {
+    setCheckingOff(undefined);
+    navigation.setParams({scanned: undefined});
+  }
+
+  return (
+    <>
+      <Page hasAddButton>
+        <ListTools toBuy={toBuy} />
+        {toMove.length > 0 && <MovesCard items={toMove} actions={actions} />}
+        {toBuy.map(basket => (
+          <BasketCard
+            key={basket.product?.id ?? ''}
+            basket={basket}
+            actions={actions}
+          />
+        ))}
+        {toMove.length + toBuy.length === 0 && (
+          <EmptyState
+            icon="cart-check"
+            tone="ok"
+            title="All stocked."
+            hint="A room that runs low appears here by itself."
+          />
+        )}
+      </Page>
+      <AddButton label="Add item" onPress={() => setIsAdding(true)} />
+      {isAdding && <AddItemSheet onClose={() => setIsAdding(false)} />}
+      {checkingOff && (
+        <Sheet title="What did you buy?" onClose={closeCheckOff}>
+          <NewPurchaseForm
+            basket={checkingOff}
+            scanned={route.params?.scanned}
+            onSaved={closeCheckOff}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

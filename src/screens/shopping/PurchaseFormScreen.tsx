@@ -1,0 +1,29 @@
+import type {ReactNode} from 'react';
+import {FormPage} from '../../components/form/FormPage';
+import {Leave} from '../../components/Leave';
+import {useHousehold} from '../../context/AppContext';
+import type {ScreenProps} from '../../navigation/types';
+import {EditPurchaseForm} from './purchases/EditPurchaseForm';
+import {NewPurchaseForm} from './purchases/NewPurchaseForm';
+
+export function PurchaseFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'PurchaseForm'>): ReactNode {
+  const {purchaseId, scanned} = route.params ?? {};
+  const purchase = useHousehold(({purchases}) =>
+    purchases.get(purchaseId ?? ''),
+  );
+  if (purchaseId && !purchase) {
+    return <Leave />;
+  }
+  return (
+    <FormPage>
+      {purchase ? (
+        <EditPurchaseForm purchase={purchase} onSaved={navigation.goBack} />
+      ) : (
+        <NewPurchaseForm scanned={scanned} onSaved={navigation.goBack} />
+      )}
+    </FormPage>
+  );
+}

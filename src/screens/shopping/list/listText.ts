@@ -1,0 +1,66 @@
+import type {Basket} from '../../../domain/basket';
+import {detailsOf} from '../../../domain/household';
+import type {ListItem} from '../../../domain/listItems';
+import {productTitle} from '../../../domain/products';
+import type {Household} from '../../../types/household';
+import {rollsText} from '../../../utils/words';
+import {packsText} from '../purchases/purchaseText';
+
+export function basketTitle({product}: Basket): string {
+  return product ? productTitle(product) : 'Any brand';
+}
+
+/** "1 pack of 30 covers it" */
+export function coverageText({
+  product,
+  packs,
+  rollsNeeded,
+  space,
+}: Basket): string {
+  if (!product) {
+    return `${rollsText(rollsNeeded)} to buy`;
+  }
+  if (packs === 0) {
+    return `A pack of ${product.rollsPerPack} doesn’t fit: there is space for ${rollsText(space)}`;
+  }
+  const amount = packsText(packs, product.rollsPerPack);
+  if (packs * product.rollsPerPack < rollsNeeded) {
+    return `There is space for ${amount}`;
+  }
+  return `${amount} ${packs === 1 ? 'covers' : 'cover'} it`;
+}
+
+export function claimText(
+  household: Household,
+  {claimedBy}: ListItem,
+): string | undefined {
+  if (!claimedBy) {
+    return undefined;
+  }
+  const name = household.members.get(claimedBy)?.displayName ?? 'Someone';
+  return `${name} is buying this`;
+}
+
+/** For someone who doesn't have the app. */
+export function listAsText(household: Household, baskets: Basket[]): string {
+  const paragraphs = baskets.map(basket =>
+    [
+      `${basketTitle(basket)}: ${amountText(basket)}`,
+      ...basket.items.map(item => itemLine(household, item)),
+    ].join('\n'),
+  );
+  const heading = `Toilet paper for ${detailsOf(household).name}`;
+  return [heading, ...paragraphs].join('\n\n');
+}
+
+function amountText({product, packs, rollsNeeded}: Basket): string {
+  return product && packs > 0
+    ? packsText(packs, product.rollsPerPack)
+    : rollsText(rollsNeeded);
+}
+
+function itemLine(household: Household, item: ListItem): string {
+  const line = `- ${item.title}: ${rollsText(item.rollsNeeded)}`;
+  const claim = claimText(household, item);
+  return claim ? `${line} (${claim})` : line;
+}

@@ -1,0 +1,40 @@
+import {z} from 'zod';
+import {
+  optionalField,
+  priceField,
+  textField,
+  wholeNumberField,
+} from '../../../domain/fields';
+import type {NewPurchase} from '../../../domain/purchases';
+import type {PurchaseEdits} from '../../../store/purchaseActions';
+import {LIMITS} from '../../../types/limits';
+
+export type TypedReceipt = Record<keyof PurchaseEdits, string>;
+export type TypedPurchase = Record<keyof NewPurchase, string>;
+
+export const packsSchema = z.object({
+  packs: wholeNumberField(1, LIMITS.packs),
+  rollsPerPack: wholeNumberField(1, LIMITS.rolls),
+});
+
+/** What can still be fixed after a purchase is saved. */
+export function receiptSchema(
+  currency: string,
+): z.ZodType<PurchaseEdits, TypedReceipt> {
+  return z.object({
+    pricePaid: optionalField(priceField(currency)),
+    store: optionalField(textField(LIMITS.nameLength)),
+    day: z.iso.date(),
+  });
+}
+
+export function newPurchaseSchema(
+  currency: string,
+): z.ZodType<NewPurchase, TypedPurchase> {
+  return packsSchema
+    .extend({
+      productId: optionalField(z.string()),
+      roomId: z.string().min(1, 'Choose a room.'),
+    })
+    .and(receiptSchema(currency));
+}
