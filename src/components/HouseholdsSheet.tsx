@@ -1,13 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {
   useApp,
   useAppState,
   useHousehold,
   useToday,
 } from '../context/AppContext';
-import {sizes} from '../context/theme';
 import {homeStateOf} from '../domain/homes';
 import {detailsOf} from '../domain/household';
 import {outlookOf} from '../domain/outlook';
@@ -16,15 +14,12 @@ import {householdsByName} from '../store/selectors';
 import type {Household} from '../types/household';
 import {sum} from '../utils/lists';
 import {plural, rollsText} from '../utils/words';
-import {AppText} from './AppText';
 import {Button} from './Button';
 import {Group} from './Group';
-import {Icon} from './Icon';
 import {IconButton} from './IconButton';
-import {Row} from './Row';
+import {RadioRow} from './RadioRow';
 import {Sheet} from './Sheet';
 import {StateBadge} from './StateBadge';
-import {Touchable} from './Touchable';
 
 type Props = {onClose(): void};
 
@@ -73,45 +68,27 @@ function HouseholdRow({household, onChoose, onEdit}: RowProps): ReactNode {
   const {name} = detailsOf(household);
   const state = homeStateOf(outlook);
   const rolls = sum(outlook.rooms.map(room => room.rollsLeft));
-  const stock = `${rollsText(rolls)} in ${plural(outlook.rooms.length, 'room')}`;
+  const rooms = outlook.rooms.length;
+  const stock =
+    rooms > 0
+      ? `${rollsText(rolls)} in ${plural(rooms, 'room')}`
+      : 'No rooms yet';
+  const needsPaper = state !== 'ok';
   return (
-    <View style={styles.row}>
-      <Touchable
-        role="radio"
-        aria-checked={isActive}
-        aria-label={`${name}, ${stock}, ${state}`}
-        onPress={onChoose}
-        style={styles.choice}>
-        <Icon
-          name={isActive ? 'radiobox-marked' : 'radiobox-blank'}
-          color={isActive ? 'primaryText' : 'secondaryText'}
+    <RadioRow
+      title={name}
+      subtitle={stock}
+      label={needsPaper ? `${name}, ${stock}, ${state}` : undefined}
+      isChosen={isActive}
+      onChoose={onChoose}
+      badge={needsPaper && <StateBadge state={state} />}
+      accessory={
+        <IconButton
+          icon="pencil-outline"
+          label={`Edit ${name}`}
+          onPress={onEdit}
         />
-        <Row spread style={styles.texts}>
-          <View style={styles.titles}>
-            <AppText variant="heading">{name}</AppText>
-            <AppText color="secondaryText">{stock}</AppText>
-          </View>
-          {state !== 'ok' && <StateBadge state={state} />}
-        </Row>
-      </Touchable>
-      <IconButton
-        icon="pencil-outline"
-        label={`Edit ${name}`}
-        onPress={onEdit}
-      />
-    </View>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', paddingStart: sizes.padding, paddingEnd: 4},
-  choice: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: sizes.gap,
-  },
-  texts: {flex: 1, rowGap: 4},
-  titles: {flexGrow: 1, flexBasis: '60%'},
-});

@@ -2,8 +2,10 @@ import {deleteAllData} from '../../src/store/deleteAll';
 import {addHousehold} from '../../src/store/householdActions';
 import {loadStoredData} from '../../src/store/load';
 import {changeSettings} from '../../src/store/settingsActions';
+import {shareHousehold} from '../../src/store/sharingActions';
 import {
   backgroundWork,
+  launch,
   launchHome,
   pendingIn,
   relaunch,
@@ -84,4 +86,16 @@ test('a home added afterwards survives the next start', async () => {
   addHousehold(app, 'New home');
 
   expect((await relaunch(app)).getState().households.size).toBe(1);
+});
+
+test('offline, a shared home leaves behind only its pending leave', async () => {
+  const app = await launch({loadCloud: () => new Promise(() => {})});
+  shareHousehold(app, addHousehold(app, 'Cabin'), 'Anna');
+
+  await deleteAllData(app);
+
+  const {storage} = (await relaunch(app)).services;
+  expect(Object.keys(storage.entries)).toEqual([
+    expect.stringMatching(/^sharing\/.+\/leave$/),
+  ]);
 });

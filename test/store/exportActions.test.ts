@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import {commit} from '../../src/store/commit';
-import {exportCsv} from '../../src/store/exportActions';
+import {exportBackup, exportCsv} from '../../src/store/exportActions';
 import {addRoom, deleteRoom} from '../../src/store/roomActions';
 import {logUse} from '../../src/store/stockActions';
 import {FakeClock} from '../fakes/clock';
@@ -158,4 +158,17 @@ test('a barcode stays text, with its zeros', async () => {
   expect(await exported(app, 'products')).toMatchObject([
     {Brand: 'Cloudsoft', Barcode: "'0012345678905", 'Usual price': ''},
   ]);
+});
+
+test('no export holds a key', async () => {
+  const {app} = await homeWithRoom();
+  await app.services.keychain.set('household.key.1', 'the-household-key');
+
+  await exportCsv(app);
+  await exportBackup(app);
+
+  const {files} = app.services.shareSheet;
+  expect(files.map(({text}) => text.includes('the-household-key'))).toEqual(
+    Array(5).fill(false),
+  );
 });

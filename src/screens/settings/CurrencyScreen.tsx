@@ -3,7 +3,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {EmptyState} from '../../components/EmptyState';
 import {Group} from '../../components/Group';
-import {ListRow} from '../../components/ListRow';
+import {RadioRow} from '../../components/RadioRow';
 import {usePagePadding} from '../../components/usePagePadding';
 import {useApp, useHousehold} from '../../context/AppContext';
 import {sizes} from '../../context/theme';
@@ -44,13 +44,11 @@ export function CurrencyScreen({
         keyExtractor={code => code}
         renderItem={({item: code}) => (
           <Group>
-            <ListRow
-              icon={code === currency ? 'radiobox-marked' : 'radiobox-blank'}
-              iconColor={code === currency ? 'primaryText' : 'secondaryText'}
+            <RadioRow
               title={currencyName(code)}
-              subtitle={code === currency ? 'In use' : undefined}
-              value={code}
-              onPress={() => choose(code)}
+              subtitle={code}
+              isChosen={code === currency}
+              onChoose={() => choose(code)}
             />
           </Group>
         )}

@@ -21,8 +21,7 @@ export function HouseholdGroup(): ReactNode {
       <ListRow
         icon="cash-multiple"
         title="Currency"
-        subtitle={currencyName(currency)}
-        value={currency}
+        subtitle={`${currencyName(currency)} (${currency})`}
         onPress={() => navigation.navigate('Currency')}
       />
       <ListRow

@@ -1,6 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {addHousehold} from '../../../src/store/householdActions';
+import {shareHousehold} from '../../../src/store/sharingActions';
+import {fakeServices} from '../../fakes/services';
 import {renderApp} from '../../support/renderApp';
+import {homeIn} from '../../support/store';
 import {choose, fill, openTab, settle, tap} from '../../support/user';
 
 async function openSettings() {
@@ -53,9 +56,9 @@ test('a currency is found by name and chosen', async () => {
 
   await tap(/^Currency/);
   await fill('Search currencies', 'swiss');
-  await tap('Swiss Franc, CHF');
+  await choose('Swiss Franc, CHF');
 
-  expect(screen.getByLabelText('Currency, Swiss Franc, CHF')).toBeVisible();
+  expect(screen.getByLabelText('Currency, Swiss Franc (CHF)')).toBeVisible();
 });
 
 test('a chip sets the appearance', async () => {
@@ -106,6 +109,23 @@ test('cancelling "Delete all data" deletes nothing', async () => {
   await tap('Cancel');
 
   expect(app.getState().households.size).toBe(1);
+});
+
+test('an owner is warned that deleting stops sharing for everyone', async () => {
+  const {app} = await renderApp({
+    services: fakeServices({loadCloud: () => new Promise(() => {})}),
+    seed: earlier => addHousehold(earlier, 'My home'),
+  });
+  await settle(() => shareHousehold(app, homeIn(app).id, 'Anna'));
+  await openTab('Settings');
+
+  await tap('Delete all data');
+
+  expect(
+    screen.getByText(
+      /You own “My home”, so this stops sharing it for everyone/,
+    ),
+  ).toBeOnTheScreen();
 });
 
 test('About gives the version', async () => {
