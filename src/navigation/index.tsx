@@ -119,11 +119,7 @@ export function AppNavigator(): ReactNode {
           options={noHeader}
         />
       )}
-      <Stack.Screen
-        name="Restore"
-        component={RestoreScreen}
-        options={{title: 'Restore a backup'}}
-      />
+      <Stack.Screen name="Restore" component={RestoreScreen} />
     </Stack.Navigator>
   );
 }

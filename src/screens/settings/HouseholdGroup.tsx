@@ -25,6 +25,11 @@ export function HouseholdGroup(): ReactNode {
         onPress={() => navigation.navigate('Currency')}
       />
       <ListRow
+        icon="package-variant-closed"
+        title="Products"
+        onPress={() => navigation.navigate('Products')}
+      />
+      <ListRow
         icon="archive-outline"
         title="Archived rooms"
         onPress={() => navigation.navigate('ArchivedRooms')}
