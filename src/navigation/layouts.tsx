@@ -4,6 +4,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {StorageBanner} from '../components/StorageBanner';
+import {useHousehold} from '../context/AppContext';
 import {sizes} from '../context/theme';
 
 type TabScreen = {children: ReactElement};
@@ -14,7 +15,7 @@ export function tabLayout({children}: TabScreen): ReactElement {
   return (
     <>
       <UnderHeader />
-      <ErrorBoundary fillsScreen>{children}</ErrorBoundary>
+      <TabContent>{children}</TabContent>
     </>
   );
 }
@@ -25,6 +26,16 @@ export function stackLayout({options, children}: StackScreen): ReactElement {
       {options.headerShown !== false && <UnderHeader isBlue />}
       <ErrorBoundary fillsScreen>{children}</ErrorBoundary>
     </>
+  );
+}
+
+/** Starts afresh for each household, so that no open sheet acts on the wrong one. */
+function TabContent({children}: TabScreen): ReactNode {
+  const householdId = useHousehold(household => household.id);
+  return (
+    <ErrorBoundary key={householdId} fillsScreen>
+      {children}
+    </ErrorBoundary>
   );
 }
 
