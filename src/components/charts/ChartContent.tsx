@@ -1,7 +1,7 @@
-import {useMemo, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {sizes} from '../../context/theme';
-import {useChartColors, useColors} from '../../context/ThemeContext';
+import {useChartColors} from '../../context/ThemeContext';
 import {sum} from '../../utils/lists';
 import {AppText} from '../AppText';
 import {Row} from '../Row';
@@ -11,7 +11,7 @@ import {ColumnPicker} from './ColumnPicker';
 import {Plot} from './Plot';
 import {ticksUpTo} from './scale';
 import {TickLabels} from './TickLabels';
-import type {ChartColumn, ChartKind, ChartSeries, ColoredSeries} from './types';
+import type {ChartColumn, ChartKind, ChartSeries} from './types';
 
 export type ChartProps = {
   kind: ChartKind;
@@ -19,6 +19,7 @@ export type ChartProps = {
   label: string;
   /** At least one. */
   columns: ChartColumn[];
+  /** At most twelve, as that is how many colours there are. */
   series: ChartSeries[];
   /** The column that is read out until another is touched. The last by default. */
   initialColumn?: number;
@@ -40,7 +41,7 @@ export function ChartContent({
 }: ChartProps): ReactNode {
   const [width, setWidth] = useState(0);
   const [touched, setTouched] = useState<number>();
-  const colored = useColored(series);
+  const colors = useChartColors();
 
   const chosen = Math.min(touched ?? initialColumn, columns.length - 1);
   const totals = columns.map((_, index) =>
@@ -51,15 +52,15 @@ export function ChartContent({
   const total = valueText(totals[chosen]);
   const parts =
     series.length > 1
-      ? colored.map(({name, color, values}) => ({
+      ? series.map(({name, values}, index) => ({
           name,
-          color,
+          color: colors[index],
           value: shortValueText(values[chosen]),
         }))
       : [];
   const spoken = [
     `${title}: ${total}`,
-    ...parts.map(({name, value}) => `${name} ${value}`),
+    ...parts.map(({name, value}) => `${name}: ${value}`),
   ].join('. ');
 
   return (
@@ -84,7 +85,7 @@ export function ChartContent({
             <Plot
               kind={kind}
               columns={columns}
-              series={colored}
+              series={series}
               top={Math.max(...ticks)}
               gridLines={ticks.length}
             />
@@ -98,19 +99,6 @@ export function ChartContent({
       </View>
       {parts.length > 0 && <ChartLegend parts={parts} />}
     </View>
-  );
-}
-
-function useColored(series: ChartSeries[]): ColoredSeries[] {
-  const chartColors = useChartColors();
-  const grey = useColors().outline;
-  return useMemo(
-    () =>
-      series.map((one, index) => ({
-        ...one,
-        color: one.isRest ? grey : chartColors[index],
-      })),
-    [series, chartColors, grey],
   );
 }
 

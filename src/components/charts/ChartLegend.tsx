@@ -14,7 +14,7 @@ export function ChartLegend({parts}: Props): ReactNode {
         <View key={color} style={styles.part}>
           <View style={[styles.swatch, {backgroundColor: color}]} />
           <AppText variant="caption" color="secondaryText" style={styles.name}>
-            {name}
+            {name}:
           </AppText>
           <AppText variant="caption" style={styles.value}>
             {value}

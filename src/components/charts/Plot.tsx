@@ -2,9 +2,9 @@ import {DashPathEffect} from '@shopify/react-native-skia';
 import {memo, type ReactNode} from 'react';
 import {CartesianChart, Line, Scatter, StackedBar} from 'victory-native';
 import type {ChartBounds, PointsArray} from 'victory-native';
-import {useColors} from '../../context/ThemeContext';
+import {useChartColors, useColors} from '../../context/ThemeContext';
 import {PLOT_INSET} from './scale';
-import type {ChartColumn, ChartKind, ColoredSeries} from './types';
+import type {ChartColumn, ChartKind, ChartSeries} from './types';
 
 const BAR_SHARE_OF_COLUMN = 0.66;
 const WIDEST_BAR = 36;
@@ -15,7 +15,7 @@ const PARTIAL_OPACITY = 0.5;
 type Props = {
   kind: ChartKind;
   columns: ChartColumn[];
-  series: ColoredSeries[];
+  series: ChartSeries[];
   /** The value at the highest grid line. */
   top: number;
   gridLines: number;
@@ -30,6 +30,7 @@ export const Plot = memo(function PlotCanvas({
   gridLines,
 }: Props): ReactNode {
   const colors = useColors();
+  const seriesColors = useChartColors();
   const yKeys = series.map((_, index) => `series${index}`);
   // Scaled to run from 0 to 1: the library would round any other range its own way.
   const data = columns.map((_, x): Record<string, number> => ({
@@ -58,7 +59,7 @@ export const Plot = memo(function PlotCanvas({
           <LineWithDots
             points={points[yKeys[0]]}
             columns={columns}
-            color={series[0].color}
+            color={seriesColors[0]}
           />
         )
       }>
@@ -68,7 +69,7 @@ export const Plot = memo(function PlotCanvas({
             points={yKeys.map(key => points[key])}
             bounds={chartBounds}
             columns={columns}
-            colors={series.map(({color}) => color)}
+            colors={seriesColors}
           />
         )
       }

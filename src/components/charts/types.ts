@@ -14,8 +14,4 @@ export interface ChartSeries {
   name: string;
   /** One for each column. */
   values: number[];
-  /** Stands for many small series, and is drawn in grey. */
-  isRest?: boolean;
 }
-
-export type ColoredSeries = ChartSeries & {color: string};

@@ -2,7 +2,7 @@ import type {Table} from '../../types/household';
 import type {Day, Money, Purchase} from '../../types/records';
 import type {Weekday} from '../../types/services';
 import {groupBy} from '../../utils/lists';
-import {startOfDayNumber} from '../days';
+import {dayNumberAt, startOfDayNumber} from '../days';
 import {isBulk, priceDifference, totalsByBrand, totalsOf} from '../prices';
 import type {BrandTotals, Totals} from '../prices';
 import {newestPurchasesFirst} from '../purchases';
@@ -17,8 +17,8 @@ export interface MonthSpend extends DayRange {
 }
 
 export interface Spending extends Totals {
-  /** Newest first. */
   purchases: Purchase[];
+  /** Oldest first, and none from before the home's first purchase. */
   months: MonthSpend[];
   /** Cheapest first. */
   brands: BrandTotals[];
@@ -44,13 +44,12 @@ export function spendingOf(
   firstWeekday: Weekday,
 ): Spending | undefined {
   const [{first}] = spansOf(period, today, firstWeekday);
-  const months = spansOf(TWELVE_MONTHS, today, firstWeekday).filter(
-    month => month.last >= first,
-  );
-  const purchases = madeIn(
-    {first: months[0].first, last: months[months.length - 1].last},
-    newestPurchasesFirst(table),
-  );
+  const newestFirst = newestPurchasesFirst(table);
+  const firstPurchaseDay = dayNumberAt(newestFirst.at(-1)?.at ?? 0);
+  const months = spansOf(TWELVE_MONTHS, today, firstWeekday)
+    .filter(month => month.last >= Math.max(first, firstPurchaseDay))
+    .map(month => ({month, made: madeIn(month, newestFirst)}));
+  const purchases = months.flatMap(({made}) => made);
   if (purchases.length === 0) {
     return undefined;
   }
@@ -60,9 +59,9 @@ export function spendingOf(
   return {
     ...totalsOf(purchases),
     purchases,
-    months: months.map(month => ({
+    months: months.map(({month, made}) => ({
       ...month,
-      spent: totalsOf(madeIn(month, purchases)).spent,
+      spent: totalsOf(made).spent,
     })),
     brands: totalsByBrand(purchases),
     bulk: totalsOf(bySize.get('bulk') ?? []),

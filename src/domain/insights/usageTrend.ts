@@ -14,11 +14,12 @@ import {
   homeDaysOf,
   openingDayOf,
 } from './dailyUse';
-import type {DayOfUse} from './dailyUse';
 import {spansOf} from './periods';
 import type {Period} from './periods';
+import {weekdaysOf} from './weekdays';
+import type {WeekdayUsage} from './weekdays';
 
-const WEEK = 7;
+const FEWEST_DAYS = 7;
 
 /** A week or a month of the chart. */
 export interface UsageSpan extends DayRange {
@@ -33,18 +34,13 @@ export interface RoomUsage {
   rollsBySpan: number[];
 }
 
-export interface WeekdayUsage {
-  /** A day that falls on this weekday. */
-  day: DayNumber;
-  averageRolls: number;
-}
-
 export interface UsageTrend {
   /** The start of the period, or of the logs if that is later. */
   since: DayNumber;
   rolls: number;
   /** While someone is home. */
   rollsPerDay: number;
+  /** None from before the logs began: those were not weeks of no use. */
   spans: UsageSpan[];
   /** The rooms that used any, archived ones too, in the order of Home. */
   rooms: RoomUsage[];
@@ -59,13 +55,15 @@ export function usageTrendOf(
   today: Day,
   firstWeekday: Weekday,
 ): UsageTrend | undefined {
-  const spans = spansOf(period, today, firstWeekday);
-  const range = {first: spans[0].first, last: toDayNumber(today)};
+  const allSpans = spansOf(period, today, firstWeekday);
+  const range = {first: allSpans[0].first, last: toDayNumber(today)};
   const used = roomsInOrder(household.rooms)
     .map(room => ({room, byDay: dailyUseOf(household, room, range)}))
     .filter(({byDay}) => sum(byDay) > 0);
   const totalByDay = addUp(used.map(({byDay}) => byDay));
-  if (sum(totalByDay.slice(0, 1 - WEEK)) === 0) {
+  const daysOfUsage =
+    totalByDay.length - totalByDay.findIndex(rolls => rolls > 0);
+  if (used.length === 0 || daysOfUsage < FEWEST_DAYS) {
     return undefined;
   }
 
@@ -75,6 +73,7 @@ export function usageTrendOf(
     ...used.map(({room}) => openingDayOf(household, room)),
   );
   const since = Math.max(range.first, openingDay);
+  const spans = allSpans.filter(span => span.last >= since);
   const homeDays = homeDaysOf(
     totalByDay,
     range,
@@ -95,7 +94,7 @@ export function usageTrendOf(
       rolls: sum(byDay),
       rollsBySpan: spans.map(span => within(span, byDay)),
     })),
-    weekdays: weekdaysOf(homeDays, thisWeek),
+    weekdays: weekdaysOf(homeDays, thisWeek.first),
   };
 }
 
@@ -113,14 +112,4 @@ export function peakOf({spans}: UsageTrend): UsageSpan | undefined {
 
 export function busiestFirst(rooms: RoomUsage[]): RoomUsage[] {
   return [...rooms].sort((a, b) => b.rolls - a.rolls);
-}
-
-function weekdaysOf(homeDays: DayOfUse[], week: DayRange): WeekdayUsage[] {
-  return Array.from({length: WEEK}, (_, index) => {
-    const day = week.first + index;
-    const sameWeekday = homeDays.filter(
-      other => (day - other.day) % WEEK === 0,
-    );
-    return {day, averageRolls: averageOf(sameWeekday)};
-  });
 }

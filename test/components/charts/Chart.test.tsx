@@ -34,7 +34,7 @@ test('a screen reader hears the last column’s total and its parts', async () =
   await showChart();
 
   expect(await chart()).toHaveAccessibilityValue({
-    text: 'March: 33 rolls. Main bath 30. Guest 3',
+    text: 'March: 33 rolls. Main bath: 30. Guest: 3',
   });
 });
 

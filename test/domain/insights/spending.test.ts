@@ -41,7 +41,7 @@ describeInEachZone('monthly spend', () => {
     const app = await openHome();
     addPastPurchase(app, '2027-02-01T00:00', {pricePaid: 9000});
 
-    expect(spentByMonth(app)).toMatchObject({'2027-01': 0, '2027-02': 9000});
+    expect(spentByMonth(app)).toEqual({'2027-02': 9000, '2027-03': 0});
   });
 });
 

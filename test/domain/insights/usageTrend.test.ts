@@ -22,11 +22,11 @@ test('six days of usage make no trend', async () => {
   expect(trendIn(app)).toBeUndefined();
 });
 
-test('a week of usage makes a trend', async () => {
+test('a week of usage makes a trend, which starts where the logs do', async () => {
   const app = await openHome();
   addUsedRoom(app, daily(1, 7));
 
-  expect(rollsBySpan(app)).toEqual([0, 0, 3, 4]);
+  expect(rollsBySpan(app)).toEqual([3, 4]);
 });
 
 test('each room has its own part of each week', async () => {
@@ -70,7 +70,7 @@ test('rolls that a count found missing are spread over their weeks', async () =>
 
   countRolls(app, {roomId, found: 12, left: 12});
 
-  expect(rollsBySpan(app)).toEqual([0, 1.5, 3.5, 2]);
+  expect(rollsBySpan(app)).toEqual([1.5, 3.5, 2]);
 });
 
 test('only a finished week that was logged from its start is whole', async () => {
@@ -78,7 +78,6 @@ test('only a finished week that was logged from its start is whole', async () =>
   addUsedRoom(app, daily(1, 14));
 
   expect(trendIn(app).spans.map(span => span.isWhole)).toEqual([
-    false,
     false,
     true,
     false,
