@@ -1,10 +1,10 @@
 import {HeaderShownContext} from '@react-navigation/elements';
-import {useContext, type ReactNode} from 'react';
+import {useContext, type ReactNode, type Ref} from 'react';
 import {ScrollView, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePagePadding} from './usePagePadding';
 
-type Props = ScrollViewProps & {hasAddButton?: boolean};
+type Props = ScrollViewProps & {hasAddButton?: boolean; ref?: Ref<ScrollView>};
 
 /** A screen's scrolling content, clear of the status bar and the home bar. */
 export function Page({

@@ -1,8 +1,9 @@
+import {addMonths} from 'date-fns/addMonths';
 import {getDaysInMonth} from 'date-fns/getDaysInMonth';
 import type {Household} from '../types/household';
 import type {Day, Room} from '../types/records';
 import {compareText} from '../utils/lists';
-import {dateOf, shiftDay} from './days';
+import {dateOf, dayAt, shiftDay} from './days';
 import {outlookOf} from './outlook';
 import type {Outlook} from './outlook';
 import {datesOf, plansOf} from './plans';
@@ -23,6 +24,12 @@ export type CalendarMonth = ReadonlyMap<Day, CalendarEntry[]>;
 
 export function firstOfMonth(day: Day): Day {
   return `${day.slice(0, 7)}-01`;
+}
+
+/** The day to show after turning the month: today if it is there, or else the first. */
+export function dayInOtherMonth(from: Day, months: number, today: Day): Day {
+  const first = firstOfMonth(dayAt(addMonths(dateOf(from), months).getTime()));
+  return first === firstOfMonth(today) ? today : first;
 }
 
 /** `month` is any day in it. */

@@ -22,7 +22,10 @@ export interface Suggestion {
   room?: Room;
   day: Day;
   sale?: Sale;
+  /** What a pack saves in the sale. 0 or less when it is no bargain. */
+  saving?: Money;
   product?: Product;
+  /** For the whole home. */
   amount: Amount;
   /** A stock-up that already answers it. */
   planned?: Stockup;
@@ -43,16 +46,13 @@ export function suggestionFor(
   const wanted = sale?.startDate ?? dayToShop(household, runOut.day, leadDays);
   const day = wanted < today ? today : wanted;
 
-  const neediest = outlook.hasStorage
-    ? undefined
-    : firstToRunOut(outlook.rooms);
-  const rooms = neediest
-    ? [neediest]
-    : outlook.rooms.filter(({room}) => room.isStorage);
+  const rooms = outlook.rooms.filter(
+    ({room}) => room.isStorage || !outlook.hasStorage,
+  );
   const product = productFor(household, sale, rooms);
   const amount = amountToBuy({
     rooms,
-    dailyRate: neediest?.prediction.dailyRate ?? outlook.dailyRate,
+    dailyRate: outlook.dailyRate,
     daysUntil: homeDaysBetween(
       toDayNumber(today),
       toDayNumber(day),
@@ -61,14 +61,21 @@ export function suggestionFor(
     daysToCover: sale ? DAYS_TO_COVER_IN_A_SALE : DAYS_TO_COVER,
     rollsPerPack: product?.rollsPerPack ?? lastPackSize(household),
   });
-  const planned = sale
-    ? stockupBetween(
-        household,
-        day,
-        sale.endDate < runOut.day ? sale.endDate : runOut.day,
-      )
-    : stockupBetween(household, today, runOut.day);
-  return {runOut, room: neediest?.room, day, sale, product, amount, planned};
+  const planned = stockupBetween(
+    household,
+    sale ? day : today,
+    sale && sale.endDate < runOut.day ? sale.endDate : runOut.day,
+  );
+  return {
+    runOut,
+    room: outlook.hasStorage ? undefined : firstToRunOut(rooms)?.room,
+    day,
+    sale,
+    saving: sale && savingPerPack(household, sale),
+    product,
+    amount,
+    planned,
+  };
 }
 
 /** What a pack costs less than its usual price, or than the home has paid for it. */

@@ -9,6 +9,8 @@ import {Icon, type IconName} from '../components/Icon';
 import {useAppState} from '../context/AppContext';
 import {fonts, sizes, textStyles} from '../context/theme';
 import {useColors} from '../context/ThemeContext';
+import {CalendarScreen} from '../screens/calendar/CalendarScreen';
+import {InsightsScreen} from '../screens/insights/InsightsScreen';
 import {HomeScreen} from '../screens/rooms/HomeScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {ListScreen} from '../screens/shopping/ListScreen';
@@ -63,6 +65,16 @@ export function Tabs({navigation}: ScreenProps<'Tabs'>): ReactNode {
         name="List"
         component={ListScreen}
         options={{...withIcon('cart'), tabBarBadge: itemCount || undefined}}
+      />
+      <Tab.Screen
+        name="Insights"
+        component={InsightsScreen}
+        options={withIcon('chart-bar')}
+      />
+      <Tab.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={withIcon('calendar-month')}
       />
       <Tab.Screen
         name="Settings"

@@ -6,6 +6,9 @@ import type {ReactNode} from 'react';
 import {useAppState} from '../context/AppContext';
 import {textStyles, type Palette} from '../context/theme';
 import {useColors} from '../context/ThemeContext';
+import {SaleFormScreen} from '../screens/calendar/SaleFormScreen';
+import {StockupFormScreen} from '../screens/calendar/StockupFormScreen';
+import {TripFormScreen} from '../screens/calendar/TripFormScreen';
 import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
 import {ProductDetailScreen} from '../screens/products/ProductDetailScreen';
 import {ProductFormScreen} from '../screens/products/ProductFormScreen';
@@ -111,6 +114,27 @@ export function AppNavigator(): ReactNode {
           />
           <Stack.Screen name="Currency" component={CurrencyScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen
+            name="SaleForm"
+            component={SaleFormScreen}
+            options={({route}) => ({
+              title: route.params.id ? 'Edit sale' : 'Add sale',
+            })}
+          />
+          <Stack.Screen
+            name="StockupForm"
+            component={StockupFormScreen}
+            options={({route}) => ({
+              title: route.params.id ? 'Edit stock-up' : 'Add stock-up',
+            })}
+          />
+          <Stack.Screen
+            name="TripForm"
+            component={TripFormScreen}
+            options={({route}) => ({
+              title: route.params.id ? 'Edit days away' : 'Add days away',
+            })}
+          />
         </>
       ) : (
         <Stack.Screen

@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Day} from '../types/records';
 
 /** The check-off sheet or the purchase form: where a scanned product goes. */
 export type BuyingPurpose = 'checkOff' | 'purchase';
@@ -14,8 +15,13 @@ export type Scanned = {productId: string};
 export type TabRoutes = {
   Home: undefined;
   List: {scanned?: Scanned} | undefined;
+  Insights: undefined;
+  Calendar: undefined;
   Settings: undefined;
 };
+
+/** The plan to edit, if any, and the day that was chosen on the calendar. */
+type PlanParams = {id?: string; day: Day};
 
 /** Params are ids, never records: a record may change while its screen is open. */
 export type StackRoutes = {
@@ -36,6 +42,9 @@ export type StackRoutes = {
   Currency: undefined;
   Restore: undefined;
   About: undefined;
+  SaleForm: PlanParams;
+  StockupForm: PlanParams;
+  TripForm: PlanParams;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

@@ -3,6 +3,7 @@ import {tableNameOf} from '../domain/household';
 import {checkPlan} from '../domain/plans';
 import type {PlanFields} from '../domain/plans';
 import {RuleError} from '../domain/ruleError';
+import {suggestionFor} from '../domain/suggestion';
 import type {AppStore} from './appStore';
 import {commit} from './commit';
 import type {Undo} from './commit';
@@ -15,6 +16,26 @@ export function addPlan(app: AppStore, plan: PlanFields): Undo {
   const id = newId();
   commit(app, household.id, {records: [{...plan, id}]});
   return () => commit(app, household.id, {deletions: [{id}]});
+}
+
+/** Does nothing once the suggestion is planned, so a double tap plans it once. */
+export function planSuggestedStockup(app: AppStore): Undo | undefined {
+  const state = app.getState();
+  const suggestion = suggestionFor(
+    activeHousehold(state),
+    state.today,
+    state.settings.leadDays,
+  );
+  if (!suggestion || suggestion.planned || suggestion.amount.rolls === 0) {
+    return undefined;
+  }
+  const {day, amount, sale} = suggestion;
+  return addPlan(app, {
+    type: 'stockup',
+    date: day,
+    rolls: amount.rolls,
+    note: sale?.store,
+  });
 }
 
 export function editPlan(app: AppStore, id: string, plan: PlanFields): void {

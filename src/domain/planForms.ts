@@ -1,0 +1,37 @@
+import {z} from 'zod';
+import {LIMITS} from '../types/limits';
+import type {Sale} from '../types/records';
+import {optionalField, priceField, textField, wholeNumberField} from './fields';
+import type {PlanFields} from './plans';
+
+const dayField = z.iso.date('Choose a day.');
+const noteField = optionalField(textField(LIMITS.textLength));
+
+type TypedSale = Record<keyof PlanFields<Sale>, string>;
+
+export function saleForm(
+  currency: string,
+): z.ZodType<PlanFields<Sale>, TypedSale> {
+  return z.object({
+    type: z.literal('sale'),
+    store: textField(LIMITS.textLength, 'Enter the name of the store.'),
+    productId: optionalField(z.string()),
+    startDate: dayField,
+    endDate: dayField,
+    salePrice: optionalField(priceField(currency)),
+  });
+}
+
+export const stockupForm = z.object({
+  type: z.literal('stockup'),
+  date: dayField,
+  rolls: wholeNumberField(1, LIMITS.rolls),
+  note: noteField,
+});
+
+export const tripForm = z.object({
+  type: z.literal('trip'),
+  startDate: dayField,
+  endDate: dayField,
+  note: noteField,
+});

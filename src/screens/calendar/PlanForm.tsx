@@ -1,0 +1,78 @@
+import {useNavigation} from '@react-navigation/native';
+import type {FormikValues} from 'formik';
+import type {ReactNode} from 'react';
+import type {ZodType} from 'zod';
+import {Button} from '../../components/Button';
+import {Form} from '../../components/form/Form';
+import {FormPage} from '../../components/form/FormPage';
+import {SubmitButton} from '../../components/form/SubmitButton';
+import {Leave} from '../../components/Leave';
+import {useAction, useApp, useHousehold} from '../../context/AppContext';
+import {useConfirm} from '../../context/ConfirmContext';
+import type {PlanFields} from '../../domain/plans';
+import {addPlan, deletePlan, editPlan} from '../../store/planActions';
+
+type Props<Typed> = {
+  /** Missing for a new plan. */
+  id?: string;
+  /** "sale" */
+  noun: string;
+  schema: ZodType<PlanFields, Typed>;
+  initialValues: NoInfer<Typed>;
+  children: ReactNode;
+};
+
+/** Saves and deletes a sale, a stock-up or days away. Its children are the fields. */
+export function PlanForm<Typed extends FormikValues>({
+  id,
+  noun,
+  schema,
+  initialValues,
+  children,
+}: Props<Typed>): ReactNode {
+  const app = useApp();
+  const run = useAction();
+  const confirm = useConfirm();
+  const navigation = useNavigation();
+  const isDeleted = useHousehold(({deletedIds}) => deletedIds.has(id ?? ''));
+
+  function save(plan: PlanFields): void {
+    if (id) {
+      editPlan(app, id, plan);
+    } else {
+      addPlan(app, plan);
+    }
+    navigation.goBack();
+  }
+
+  async function askToDelete(planId: string): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Delete the ${noun}?`,
+      message: 'This can’t be undone.',
+      confirmTitle: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      run(() => deletePlan(app, planId));
+    }
+  }
+
+  if (isDeleted) {
+    return <Leave />;
+  }
+  return (
+    <FormPage>
+      <Form schema={schema} initialValues={initialValues} onSubmit={save}>
+        {children}
+        <SubmitButton />
+      </Form>
+      {id !== undefined && (
+        <Button
+          variant="destructive"
+          title={`Delete ${noun}`}
+          onPress={() => askToDelete(id)}
+        />
+      )}
+    </FormPage>
+  );
+}

@@ -1,0 +1,48 @@
+import type {ReactNode} from 'react';
+import {PriceField} from '../../components/form/PriceField';
+import {ProductField} from '../../components/form/ProductField';
+import {TextField} from '../../components/form/TextField';
+import {useCurrency, useHousehold} from '../../context/AppContext';
+import {saleForm} from '../../domain/planForms';
+import {productById} from '../../domain/products';
+import {priceAsTyped} from '../../domain/typedNumbers';
+import type {ScreenProps} from '../../navigation/types';
+import {DateRangeFields} from './DateRangeFields';
+import {PlanForm} from './PlanForm';
+
+export function SaleFormScreen({route}: ScreenProps<'SaleForm'>): ReactNode {
+  const {id, day} = route.params;
+  const currency = useCurrency();
+  const sale = useHousehold(household => household.sales.get(id ?? ''));
+  const product = useHousehold(household =>
+    productById(household.products, sale?.productId),
+  );
+  return (
+    <PlanForm
+      id={id}
+      noun="sale"
+      schema={saleForm(currency)}
+      initialValues={{
+        type: 'sale',
+        store: sale?.store ?? '',
+        startDate: sale?.startDate ?? day,
+        endDate: sale?.endDate ?? day,
+        productId: product?.id ?? '',
+        salePrice: priceAsTyped(sale?.salePrice, currency),
+      }}>
+      <TextField
+        name="store"
+        label="Store"
+        icon="storefront-outline"
+        autoCapitalize="words"
+      />
+      <DateRangeFields />
+      <ProductField name="productId" label="Product" noneLabel="Any" />
+      <PriceField
+        name="salePrice"
+        label="Sale price"
+        hint="Optional, for one pack. With a product, it shows what you save."
+      />
+    </PlanForm>
+  );
+}

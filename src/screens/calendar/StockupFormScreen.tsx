@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {DateField} from '../../components/form/DateField';
+import {FieldRow} from '../../components/form/FieldRow';
+import {TextField} from '../../components/form/TextField';
+import {useHousehold} from '../../context/AppContext';
+import {stockupForm} from '../../domain/planForms';
+import type {ScreenProps} from '../../navigation/types';
+import {PlanForm} from './PlanForm';
+
+export function StockupFormScreen({
+  route,
+}: ScreenProps<'StockupForm'>): ReactNode {
+  const {id, day} = route.params;
+  const stockup = useHousehold(household => household.stockups.get(id ?? ''));
+  return (
+    <PlanForm
+      id={id}
+      noun="stock-up"
+      schema={stockupForm}
+      initialValues={{
+        type: 'stockup',
+        date: stockup?.date ?? day,
+        rolls: String(stockup?.rolls ?? ''),
+        note: stockup?.note ?? '',
+      }}>
+      <FieldRow>
+        <DateField name="date" label="Day" />
+        <TextField
+          name="rolls"
+          label="Rolls to buy"
+          icon="paper-roll-outline"
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      </FieldRow>
+      <TextField
+        name="note"
+        label="Note"
+        hint="Optional."
+        icon="note-text-outline"
+      />
+    </PlanForm>
+  );
+}

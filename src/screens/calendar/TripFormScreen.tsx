@@ -1,0 +1,37 @@
+import type {ReactNode} from 'react';
+import {AppText} from '../../components/AppText';
+import {TextField} from '../../components/form/TextField';
+import {useHousehold} from '../../context/AppContext';
+import {tripForm} from '../../domain/planForms';
+import type {ScreenProps} from '../../navigation/types';
+import {DateRangeFields} from './DateRangeFields';
+import {PlanForm} from './PlanForm';
+
+export function TripFormScreen({route}: ScreenProps<'TripForm'>): ReactNode {
+  const {id, day} = route.params;
+  const trip = useHousehold(household => household.trips.get(id ?? ''));
+  return (
+    <PlanForm
+      id={id}
+      noun="days away"
+      schema={tripForm}
+      initialValues={{
+        type: 'trip',
+        startDate: trip?.startDate ?? day,
+        endDate: trip?.endDate ?? day,
+        note: trip?.note ?? '',
+      }}>
+      <AppText color="secondaryText">
+        Mark the days when nobody is home. They don’t lower your daily rate, and
+        they push the run-out date back.
+      </AppText>
+      <DateRangeFields />
+      <TextField
+        name="note"
+        label="Note"
+        hint="Optional."
+        icon="note-text-outline"
+      />
+    </PlanForm>
+  );
+}

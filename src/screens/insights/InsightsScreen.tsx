@@ -1,0 +1,51 @@
+import {useMemo, useState, type ReactNode} from 'react';
+import {Page} from '../../components/Page';
+import {useServices, useToday} from '../../context/AppContext';
+import {useHouseholdOnShow} from '../../context/useHouseholdOnShow';
+import {insightsOf} from '../../domain/insights/insights';
+import {TWELVE_WEEKS} from '../../domain/insights/periods';
+import {PeriodPill} from './PeriodPill';
+import {SpendingTab} from './SpendingTab';
+import {UnderlinedTabs} from './UnderlinedTabs';
+import {UsageTab} from './UsageTab';
+
+const TABS = ['Usage', 'Spending'] as const;
+
+export function InsightsScreen(): ReactNode {
+  const household = useHouseholdOnShow();
+  const today = useToday();
+  const {firstWeekday} = useServices().locale;
+  const [period, setPeriod] = useState(TWELVE_WEEKS);
+  const {usage, change, spending} = useMemo(
+    () => insightsOf(household, period, today, firstWeekday),
+    [household, period, today, firstWeekday],
+  );
+  const [tab, setTab] = useState<(typeof TABS)[number]>(
+    spending && !usage ? 'Spending' : 'Usage',
+  );
+  // A column that was touched in one period means nothing in another.
+  const chartsKey = `${household.id} ${period.count} ${period.unit}`;
+
+  return (
+    <>
+      <UnderlinedTabs tabs={TABS} chosen={tab} onChoose={setTab} />
+      <Page key={tab}>
+        <PeriodPill period={period} onChange={setPeriod} />
+        {tab === 'Usage' ? (
+          <UsageTab
+            key={chartsKey}
+            usage={usage}
+            change={change}
+            period={period}
+          />
+        ) : (
+          <SpendingTab
+            key={chartsKey}
+            spending={spending}
+            rollsPerDay={usage?.rollsPerDay ?? 0}
+          />
+        )}
+      </Page>
+    </>
+  );
+}
