@@ -39,6 +39,13 @@ export const purchasesByProduct = memoize(
     groupBy(newestPurchasesFirst(purchases), purchase => purchase.productId),
 );
 
+export function packSizeOf({
+  rollsTotal,
+  packs,
+}: Pick<Purchase, 'rollsTotal' | 'packs'>): number {
+  return rollsTotal / packs;
+}
+
 export function purchaseTitle({
   brand = '',
   productName = '',
@@ -46,14 +53,25 @@ export function purchaseTitle({
   return productTitle({brand, name: productName}) || 'Toilet paper';
 }
 
-/** What the household usually pays, apart from the purchase being judged. */
+/**
+ * What the household usually pays for a product, or for any paper if it has no
+ * price for that one. `exceptId` is the purchase being judged.
+ */
 export const usualPricesOf = memoize(
-  (purchases: Table<Purchase>, exceptId: string | undefined): UnitPrices =>
-    totalsOf(
-      newestPurchasesFirst(purchases)
-        .filter(({id, pricePaid}) => id !== exceptId && pricePaid !== undefined)
-        .slice(0, USUAL_PRICE_SAMPLE),
-    ),
+  (
+    purchases: Table<Purchase>,
+    productId: string | undefined,
+    exceptId: string | undefined,
+  ): UnitPrices => {
+    const priced = newestPurchasesFirst(purchases).filter(
+      ({id, pricePaid}) => id !== exceptId && pricePaid !== undefined,
+    );
+    const alike = priced.filter(
+      other => productId !== undefined && other.productId === productId,
+    );
+    const sample = alike.length > 0 ? alike : priced;
+    return totalsOf(sample.slice(0, USUAL_PRICE_SAMPLE));
+  },
 );
 
 /** A later count of the room has already taken in the rolls bought on `day`. */

@@ -215,8 +215,8 @@ describe('editing a purchase', () => {
 });
 
 describe('the usual price', () => {
-  const usualPerRoll = (exceptId?: string) =>
-    usualPricesOf(homeIn(app).purchases, exceptId).perRoll;
+  const usualPerRoll = ({productId, exceptId} = {}) =>
+    usualPricesOf(homeIn(app).purchases, productId, exceptId).perRoll;
 
   test('comes from the latest ten purchases that have a price', () => {
     for (const pricePaid of [99000, ...Array(10).fill(6000), undefined]) {
@@ -229,6 +229,18 @@ describe('the usual price', () => {
   test('leaves out the purchase that is being fixed', () => {
     buy({pricePaid: 6000, day: '2027-03-01'});
     buy({pricePaid: 60000});
-    expect(usualPerRoll(newest().id)).toBe(500);
+    expect(usualPerRoll({exceptId: newest().id})).toBe(500);
+  });
+
+  test('of a product comes from its own purchases', () => {
+    const productId = addSixPack(app);
+    buy({pricePaid: 6000});
+    buy({productId, pricePaid: 9000});
+    expect(usualPerRoll({productId})).toBe(750);
+  });
+
+  test('of a product never bought comes from all paper', () => {
+    buy({pricePaid: 6000});
+    expect(usualPerRoll({productId: addSixPack(app)})).toBe(500);
   });
 });

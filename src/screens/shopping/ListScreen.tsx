@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {AddButton} from '../../components/AddButton';
 import {EmptyState} from '../../components/EmptyState';
 import {Page} from '../../components/Page';
@@ -16,17 +16,20 @@ import {useItemActions} from './list/useItemActions';
 import {NewPurchaseForm} from './purchases/NewPurchaseForm';
 
 export function ListScreen({navigation, route}: TabProps<'List'>): ReactNode {
-  const {toMove, toBuy} = shoppingListOf(useHouseholdOnShow(), useToday());
+  const household = useHouseholdOnShow();
+  const {toMove, toBuy} = shoppingListOf(household, useToday());
   const [isAdding, setIsAdding] = useState(false);
   // Kept as it was when tapped: if someone else checks it off meanwhile, both
   // packs were still bought.
   const [checkingOff, setCheckingOff] = useState<Basket>();
-  const actions = useItemActions(setCheckingOff);
-
-  function closeCheckOff(): void {
-    setCheckingOff(undefined);
+  const closeCheckOff = (): void => setCheckingOff(undefined);
+  const actions = useItemActions(basket => {
     navigation.setParams({scanned: undefined});
-  }
+    setCheckingOff(basket);
+  });
+
+  // A tap on a reminder can switch homes while the sheet is open.
+  useEffect(() => setCheckingOff(undefined), [household.id]);
 
   return (
     <>

@@ -77,6 +77,7 @@ export function PackFields({scanFor, scanned}: Props): ReactNode {
         bought={
           size && {
             rollsTotal: size.packs * size.rollsPerPack,
+            productId: product?.id,
             sheetsPerRoll: product?.sheetsPerRoll,
           }
         }

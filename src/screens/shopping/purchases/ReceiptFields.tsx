@@ -18,7 +18,7 @@ import type {TypedReceipt} from './purchaseSchemas';
 import {comparisonOf, unitPricesText} from './purchaseText';
 
 /** The rolls that the price is for, and their purchase's id once it is saved. */
-type Bought = Deal & {id?: string};
+type Bought = Deal & {id?: string; productId?: string};
 
 type Props = {bought?: Bought};
 
@@ -52,7 +52,7 @@ function PriceCheck({deal}: {deal: Bought}): ReactNode {
   const format = useFormat();
   const currency = useCurrency();
   const usual = useHousehold(({purchases}) =>
-    usualPricesOf(purchases, deal.id),
+    usualPricesOf(purchases, deal.productId, deal.id),
   );
   const prices = unitPricesOf(deal);
   const difference = priceDifference(prices, usual);

@@ -1,4 +1,5 @@
 import type {UnitPrices} from '../../../domain/prices';
+import {packSizeOf} from '../../../domain/purchases';
 import type {Unstamped} from '../../../types/change';
 import type {Household} from '../../../types/household';
 import type {Purchase} from '../../../types/records';
@@ -47,11 +48,12 @@ export function comparisonOf(difference: number): {
 /** "2 packs of 6 for Main bath" */
 export function contentsText(
   household: Household,
-  {packs, rollsTotal, restocks, roomId}: Unstamped<Purchase>,
+  purchase: Unstamped<Purchase>,
 ): string {
+  const {packs, restocks, roomId} = purchase;
   const room = household.rooms.get(restocks[0]?.roomId ?? roomId);
   const place =
     restocks.length > 1 ? plural(restocks.length, 'room') : room?.name;
-  const amount = packsText(packs, rollsTotal / packs);
+  const amount = packsText(packs, packSizeOf(purchase));
   return place ? `${amount} for ${place}` : amount;
 }
