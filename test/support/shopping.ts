@@ -25,6 +25,9 @@ export const addSixPack = (app: AppStore, fields: Partial<NewProduct> = {}) =>
 export const addLowBath = (app: AppStore, fields: Partial<NewRoom> = {}) =>
   addRoom(app, {name: 'Main bath', rolls: 2, threshold: 4, ...fields});
 
+export const addBathWithProduct = (app: AppStore) =>
+  addLowBath(app, {defaultProductId: addSixPack(app)});
+
 /** Storage that is low only when it is empty. */
 export const addCloset = (app: AppStore, rolls: number) =>
   addRoom(app, {name: 'Closet', rolls, threshold: 0, isStorage: true});
