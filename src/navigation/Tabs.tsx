@@ -51,8 +51,8 @@ export function Tabs({navigation}: ScreenProps<'Tabs'>): ReactNode {
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarBadgeStyle: {
           fontFamily: fonts.medium,
-          color: colors.onPrimary,
-          backgroundColor: colors.primary,
+          color: colors.card,
+          backgroundColor: colors.low,
         },
         tabBarStyle: {height: sizes.tabBar + insets.bottom},
       }}>

@@ -90,11 +90,7 @@ export function AppNavigator(): ReactNode {
               title: route.params?.productId ? 'Edit product' : 'Add product',
             })}
           />
-          <Stack.Screen
-            name="Scan"
-            component={ScanScreen}
-            options={{title: 'Scan a barcode'}}
-          />
+          <Stack.Screen name="Scan" component={ScanScreen} />
           <Stack.Screen name="Purchases" component={PurchasesScreen} />
           <Stack.Screen
             name="PurchaseForm"
