@@ -47,7 +47,11 @@ export function MonthGrid({
     disableReanimated: true,
     activeOffsetX: [-SWIPE, SWIPE],
     failOffsetY: [-SWIPE / 2, SWIPE / 2],
-    onActivate: ({velocityX}) => turn(velocityX < 0 ? 1 : -1),
+    onDeactivate: ({canceled, translationX}) => {
+      if (!canceled && Math.abs(translationX) > SWIPE) {
+        turn(-Math.sign(translationX));
+      }
+    },
   });
 
   return (

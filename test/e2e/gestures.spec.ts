@@ -1,0 +1,36 @@
+import type {Locator} from '@playwright/test';
+import {expect, loadSample, openTab, tap, test} from './support/phone';
+
+/** Drags across the middle of something, from its right side to its left. */
+async function slideLeft(target: Locator, distance: number) {
+  const {mouse} = target.page();
+  await target.hover();
+  const {x, y, width, height} = await target.boundingBox();
+  await mouse.move(x + width - 10, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width - 10 - distance, y + height / 2, {steps: 10});
+  await mouse.up();
+}
+
+test('sliding along a chart reads out an earlier week', async ({phone}) => {
+  await loadSample(phone);
+  await openTab(phone, 'Insights');
+  const chart = phone.getByRole('slider', {name: 'Rolls per week'});
+  await expect(chart).toHaveAttribute('aria-valuetext', /so far/);
+
+  await slideLeft(chart, 150);
+
+  await expect(chart).not.toHaveAttribute('aria-valuetext', /so far/);
+});
+
+test('swiping the calendar to the left turns to the next month', async ({
+  phone,
+}) => {
+  await loadSample(phone);
+  await openTab(phone, 'Calendar');
+  await tap(phone, 'Previous month');
+
+  await slideLeft(phone.getByRole('button', {name: /^Saturday/}).first(), 150);
+
+  await expect(phone.getByRole('button', {name: /^Today/})).toBeVisible();
+});
