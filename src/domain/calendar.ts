@@ -2,11 +2,10 @@ import {addMonths} from 'date-fns/addMonths';
 import {getDaysInMonth} from 'date-fns/getDaysInMonth';
 import type {Household} from '../types/household';
 import type {Day, Room} from '../types/records';
-import {compareText} from '../utils/lists';
 import {dateOf, dayAt, shiftDay} from './days';
 import {outlookOf} from './outlook';
 import type {Outlook} from './outlook';
-import {datesOf, plansOf} from './plans';
+import {earlierFirst, overlaps, plansOf} from './plans';
 import type {Plan} from './plans';
 
 export interface RunOutEntry {
@@ -45,11 +44,7 @@ export function calendarMonthOf(
   const runOuts = runOutsOf(outlookOf(household, today));
   const plans = plansOf(household)
     .filter(plan => overlaps(plan, first, days[days.length - 1]))
-    .sort(
-      (a, b) =>
-        compareText(datesOf(a).startDate, datesOf(b).startDate) ||
-        compareText(a.id, b.id),
-    );
+    .sort(earlierFirst);
   return new Map(
     days.map(day => [
       day,
@@ -71,9 +66,4 @@ function runOutsOf(outlook: Outlook): RunOutEntry[] {
       ? [{type: 'runOut', id: room?.id ?? 'home', day: runOut.day, room}]
       : [],
   );
-}
-
-function overlaps(plan: Plan, first: Day, last: Day): boolean {
-  const {startDate, endDate} = datesOf(plan);
-  return startDate <= last && endDate >= first;
 }

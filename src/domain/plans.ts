@@ -1,6 +1,7 @@
 import type {Household} from '../types/household';
 import {LIMITS} from '../types/limits';
 import type {Day, Sale, Stockup, Trip} from '../types/records';
+import {compareText} from '../utils/lists';
 import {daysBetween} from './days';
 import {RuleError} from './ruleError';
 
@@ -19,6 +20,18 @@ export function datesOf(plan: PlanFields): {startDate: Day; endDate: Day} {
   return plan.type === 'stockup'
     ? {startDate: plan.date, endDate: plan.date}
     : plan;
+}
+
+export function overlaps(plan: Plan, first: Day, last: Day): boolean {
+  const {startDate, endDate} = datesOf(plan);
+  return startDate <= last && endDate >= first;
+}
+
+export function earlierFirst(a: Plan, b: Plan): number {
+  return (
+    compareText(datesOf(a).startDate, datesOf(b).startDate) ||
+    compareText(a.id, b.id)
+  );
 }
 
 export function checkPlan(plan: PlanFields): void {

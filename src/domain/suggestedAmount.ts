@@ -1,12 +1,9 @@
 import {LIMITS} from '../types/limits';
 import {sum} from '../utils/lists';
-import type {RoomOutlook} from './outlook';
+import type {Outlook} from './outlook';
 import {packsToBuy, spaceIn} from './topUp';
 
 export interface Need {
-  /** Where the rolls will be kept. */
-  rooms: RoomOutlook[];
-  dailyRate: number;
   /** The days of use between today and the purchase. */
   daysUntil: number;
   daysToCover: number;
@@ -21,26 +18,33 @@ export interface Amount {
   lastsDays: number;
   /** How many rolls fit on the day of the purchase. */
   space: number;
+  /** No room has been logged for long enough to trust its rate. */
+  isRough: boolean;
 }
 
-export function amountToBuy(need: Need): Amount {
-  const {dailyRate, daysToCover, rollsPerPack} = need;
-  const space = spaceOnTheDay(need);
+export function amountToBuy(
+  outlook: Outlook,
+  {daysUntil, daysToCover, rollsPerPack}: Need,
+): Amount {
+  const {dailyRate, rooms} = outlook;
+  const space = spaceAfterUsing(dailyRate * daysUntil, outlook);
   const wanted = Math.max(1, Math.round(dailyRate * daysToCover));
   const packSize = rollsPerPack ?? 1;
   const rolls = packsToBuy(wanted, packSize, space) * packSize;
-  return {rolls, rollsPerPack, lastsDays: Math.round(rolls / dailyRate), space};
+  return {
+    rolls,
+    rollsPerPack,
+    lastsDays: Math.max(1, Math.round(rolls / dailyRate)),
+    space,
+    isRough: rooms.every(room => room.prediction.confidence === 'low'),
+  };
 }
 
-/** Each roll used before the purchase makes space for another. */
-function spaceOnTheDay({rooms, dailyRate, daysUntil}: Need): number {
-  const stock = sum(rooms.map(room => room.rollsLeft));
-  const shareLeft = Math.max(
-    0,
-    1 - (dailyRate * daysUntil) / Math.max(1, stock),
-  );
-  const spaces = rooms.map(room =>
-    spaceIn({...room, rollsLeft: Math.round(room.rollsLeft * shareLeft)}),
-  );
-  return Math.min(sum(spaces), LIMITS.rolls);
+/** A stock-up goes into storage, or is shared among the rooms if there is none. */
+function spaceAfterUsing(used: number, {rooms, hasStorage}: Outlook): number {
+  const keepers = rooms.filter(({room}) => room.isStorage || !hasStorage);
+  const capacity = sum(keepers.map(room => spaceIn({...room, rollsLeft: 0})));
+  const stock = sum(keepers.map(room => room.rollsLeft));
+  const space = capacity - Math.max(0, Math.round(stock - used));
+  return Math.min(Math.max(0, space), LIMITS.rolls);
 }

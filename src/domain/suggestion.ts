@@ -1,10 +1,10 @@
 import type {Household} from '../types/household';
 import type {Day, Money, Product, Room, Sale, Stockup} from '../types/records';
-import {compareText} from '../utils/lists';
 import {awayDaysOf, homeDaysBetween, shiftByHomeDays} from './away';
 import {fromDayNumber, toDayNumber} from './days';
 import {firstToRunOut, outlookOf} from './outlook';
 import type {RoomOutlook} from './outlook';
+import {earlierFirst, overlaps} from './plans';
 import type {RunOut} from './prediction';
 import {totalsOf} from './prices';
 import {productById} from './products';
@@ -46,35 +46,22 @@ export function suggestionFor(
   const wanted = sale?.startDate ?? dayToShop(household, runOut.day, leadDays);
   const day = wanted < today ? today : wanted;
 
-  const rooms = outlook.rooms.filter(
-    ({room}) => room.isStorage || !outlook.hasStorage,
-  );
-  const product = productFor(household, sale, rooms);
-  const amount = amountToBuy({
-    rooms,
-    dailyRate: outlook.dailyRate,
-    daysUntil: homeDaysBetween(
-      toDayNumber(today),
-      toDayNumber(day),
-      awayDaysOf(household.trips),
-    ).length,
-    daysToCover: sale ? DAYS_TO_COVER_IN_A_SALE : DAYS_TO_COVER,
-    rollsPerPack: product?.rollsPerPack ?? lastPackSize(household),
-  });
-  const planned = stockupBetween(
-    household,
-    sale ? day : today,
-    sale && sale.endDate < runOut.day ? sale.endDate : runOut.day,
-  );
+  const product = productFor(household, sale, outlook.rooms);
   return {
     runOut,
-    room: outlook.hasStorage ? undefined : firstToRunOut(rooms)?.room,
+    room: outlook.hasStorage ? undefined : firstToRunOut(outlook.rooms)?.room,
     day,
     sale,
     saving: sale && savingPerPack(household, sale),
     product,
-    amount,
-    planned,
+    amount: amountToBuy(outlook, {
+      daysUntil: homeDaysUntil(household, today, day),
+      daysToCover: sale ? DAYS_TO_COVER_IN_A_SALE : DAYS_TO_COVER,
+      rollsPerPack: product?.rollsPerPack ?? lastPackSize(household),
+    }),
+    planned: stockupsBetween(household, today, runOut.day).find(
+      ({date}) => !sale || overlaps(sale, date, date),
+    ),
   };
 }
 
@@ -112,10 +99,8 @@ function latestSaleBefore(
 ): Sale | undefined {
   return [...sales.values()]
     .filter(sale => sale.startDate < runOutDay && sale.endDate >= today)
-    .sort(
-      (a, b) =>
-        compareText(b.startDate, a.startDate) || compareText(a.id, b.id),
-    )[0];
+    .sort(earlierFirst)
+    .at(-1);
 }
 
 /** `leadDays` before the run-out date, not counting the days when nobody is home. */
@@ -123,6 +108,11 @@ function dayToShop({trips}: Household, runOutDay: Day, leadDays: number): Day {
   return fromDayNumber(
     shiftByHomeDays(toDayNumber(runOutDay), -leadDays, awayDaysOf(trips)),
   );
+}
+
+function homeDaysUntil({trips}: Household, today: Day, day: Day): number {
+  const away = awayDaysOf(trips);
+  return homeDaysBetween(toDayNumber(today), toDayNumber(day), away).length;
 }
 
 /** The one on sale, or else the rooms' own, or else the one bought last. */
@@ -146,12 +136,12 @@ function lastPackSize({purchases}: Household): number | undefined {
   return last && Math.round(last.rollsTotal / last.packs);
 }
 
-function stockupBetween(
+function stockupsBetween(
   {stockups}: Household,
   first: Day,
   last: Day,
-): Stockup | undefined {
+): Stockup[] {
   return [...stockups.values()]
-    .filter(({date}) => date >= first && date <= last)
-    .sort((a, b) => compareText(a.date, b.date) || compareText(a.id, b.id))[0];
+    .filter(stockup => overlaps(stockup, first, last))
+    .sort(earlierFirst);
 }

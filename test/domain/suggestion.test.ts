@@ -170,10 +170,22 @@ describe('the amount to buy', () => {
     expect(suggestionIn(app).amount).toMatchObject({space: 5, rolls: 0});
   });
 
-  test('covers every room’s use when there is storage', async () => {
+  test('is rough after only a week of logs', async () => {
+    const app = await homeWithBath();
+
+    expect(suggestionIn(app).amount.isRough).toBe(true);
+  });
+
+  test('is no longer rough after two weeks', async () => {
+    const app = await openHome();
+    addUsedRoom(app, daily(1, 14));
+
+    expect(suggestionIn(app).amount.isRough).toBe(false);
+  });
+
+  test('covers every room’s use', async () => {
     const app = await homeWithBath();
     addUsedRoom(app, daily(2, 7), {name: 'Kids'});
-    addCloset(app, {rolls: 20});
 
     expect(suggestionIn(app).amount).toMatchObject({rolls: 90, lastsDays: 30});
   });

@@ -66,6 +66,8 @@ export function SuggestionCard({household, onPlanned}: Props): ReactNode {
         )}
         <AppText color="secondaryText">
           {runOutText(suggestion, today, format)} {amountText(suggestion)}
+          {amount.isRough &&
+            ' This is a rough guess until you have logged more.'}
         </AppText>
       </View>
       <Row spread>
