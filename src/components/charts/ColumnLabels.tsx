@@ -3,7 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {sizes, textStyles} from '../../context/theme';
 import {AppText} from '../AppText';
 
-const LETTER_WIDTH = 7;
+const LETTER_WIDTH = 6.5;
 /** A longer label is shortened rather than push its neighbours out. */
 const MOST_LETTERS = 7;
 

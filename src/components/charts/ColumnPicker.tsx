@@ -11,6 +11,7 @@ import {PLOT_HEIGHT} from './scale';
 
 /** How far a finger moves before it counts as a slide, or as a scroll. */
 const SLOP = 8;
+const WIDEST_HIGHLIGHT = 52;
 const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 type Props = {
@@ -39,6 +40,8 @@ export function ColumnPicker({
 }: Props): ReactNode {
   const styles = useStyles();
   const columnWidth = width / count;
+  const highlightWidth = Math.min(columnWidth, WIDEST_HIGHLIGHT);
+  const left = (chosen + 0.5) * columnWidth - highlightWidth / 2;
 
   function choose(column: number): void {
     onChoose(Math.min(Math.max(column, 0), count - 1));
@@ -76,12 +79,7 @@ export function ColumnPicker({
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={step}
         style={styles.area}>
-        <View
-          style={[
-            styles.highlight,
-            {left: chosen * columnWidth, width: columnWidth},
-          ]}
-        />
+        <View style={[styles.highlight, {left, width: highlightWidth}]} />
         <View style={[StyleSheet.absoluteFill, styles.picture]}>
           {children}
         </View>

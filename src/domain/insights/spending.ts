@@ -35,7 +35,7 @@ export interface BrandSaving {
 
 /**
  * Covers the whole of each calendar month that the period touches, so that a
- * month's total is the same in every period. Gives nothing without a purchase.
+ * month's total is the same in every period. Gives nothing without a price.
  */
 export function spendingOf(
   table: Table<Purchase>,
@@ -50,14 +50,15 @@ export function spendingOf(
     .filter(month => month.last >= Math.max(first, firstPurchaseDay))
     .map(month => ({month, made: madeIn(month, newestFirst)}));
   const purchases = months.flatMap(({made}) => made);
-  if (purchases.length === 0) {
+  const totals = totalsOf(purchases);
+  if (totals.spent === 0) {
     return undefined;
   }
   const bySize = groupBy(purchases, purchase =>
     isBulk(purchase) ? 'bulk' : 'small',
   );
   return {
-    ...totalsOf(purchases),
+    ...totals,
     purchases,
     months: months.map(({month, made}) => ({
       ...month,

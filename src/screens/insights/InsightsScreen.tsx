@@ -3,7 +3,7 @@ import {Page} from '../../components/Page';
 import {useServices, useToday} from '../../context/AppContext';
 import {useHouseholdOnShow} from '../../context/useHouseholdOnShow';
 import {insightsOf} from '../../domain/insights/insights';
-import {TWELVE_WEEKS} from '../../domain/insights/periods';
+import {TWELVE_WEEKS, type Period} from '../../domain/insights/periods';
 import {PeriodPill} from './PeriodPill';
 import {SpendingTab} from './SpendingTab';
 import {UnderlinedTabs} from './UnderlinedTabs';
@@ -20,17 +20,22 @@ export function InsightsScreen(): ReactNode {
     () => insightsOf(household, period, today, firstWeekday),
     [household, period, today, firstWeekday],
   );
-  const [tab, setTab] = useState<(typeof TABS)[number]>(
-    spending && !usage ? 'Spending' : 'Usage',
-  );
+  const [pickedTab, setPickedTab] = useState<(typeof TABS)[number]>();
+  const tab = pickedTab ?? (spending && !usage ? 'Spending' : 'Usage');
   // A column that was touched in one period means nothing in another.
   const chartsKey = `${household.id} ${period.count} ${period.unit}`;
 
+  function changePeriod(next: Period): void {
+    // Or a period with no spending would switch the tab.
+    setPickedTab(tab);
+    setPeriod(next);
+  }
+
   return (
     <>
-      <UnderlinedTabs tabs={TABS} chosen={tab} onChoose={setTab} />
+      <UnderlinedTabs tabs={TABS} chosen={tab} onChoose={setPickedTab} />
       <Page key={tab}>
-        <PeriodPill period={period} onChange={setPeriod} />
+        <PeriodPill period={period} onChange={changePeriod} />
         {tab === 'Usage' ? (
           <UsageTab
             key={chartsKey}

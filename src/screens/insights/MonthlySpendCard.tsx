@@ -40,7 +40,7 @@ export function MonthlySpendCard({spending}: Props): ReactNode {
         {unpriced > 0 && ` That leaves out ${unpriced} with no price.`}
       </AppText>
       <Chart
-        kind="line"
+        kind={months.length > 1 ? 'line' : 'bars'}
         label={TITLE}
         columns={months}
         series={[{name: 'Spend', values: months.map(month => month.spent)}]}

@@ -20,7 +20,7 @@ export function SpendingTab({spending, rollsPerDay}: Props): ReactNode {
     return (
       <EmptyState
         icon="receipt-text-outline"
-        title="No purchases in this period."
+        title="No spending in this period."
         hint="Enter the price when you check off an item, and your spend shows here."
         action={history}
       />

@@ -63,6 +63,10 @@ test('purchases from before the period make no spending', async () => {
   expect(spendingIn(app, FOUR_WEEKS)).toBeUndefined();
 });
 
+test('purchases with no price make no spending', async () => {
+  expect(await spendingOn({pricePaid: undefined})).toBeUndefined();
+});
+
 test('30 rolls for 18.99 are a spend of 18.99, not 30 times 0.63', async () => {
   const spending = await spendingOn({rollsTotal: 30, pricePaid: 18_990});
 

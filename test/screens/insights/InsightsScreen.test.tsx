@@ -165,7 +165,7 @@ describe('spending', () => {
 
     await showSpending();
 
-    expect(screen.getByText('No purchases in this period.')).toBeVisible();
+    expect(screen.getByText('No spending in this period.')).toBeVisible();
   });
 
   test('the cheapest brand is found by its sheets, not its rolls', async () => {
