@@ -1,3 +1,5 @@
+// @ts-check
+
 // First, because uuid and tweetnacl look for `crypto` as they load.
 import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
