@@ -74,7 +74,7 @@ export function HouseholdFormScreen({navigation, route}: Props): ReactNode {
           name="name"
           label="Home name"
           hint="Each home has its own rooms, list, products and currency."
-          placeholder="Beach flat"
+          placeholder="e.g. Beach flat"
           icon="home-outline"
           autoFocus={!edited}
         />

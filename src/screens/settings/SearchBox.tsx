@@ -17,7 +17,7 @@ export function SearchBox({label, value, onChange}: Props): ReactNode {
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder="Search"
         placeholderTextColor={colors.secondaryText}
         autoCorrect={false}
         returnKeyType="search"

@@ -14,8 +14,10 @@ export function sharingWarnings(
     if (sharing && isOwner(sharing)) {
       return `You own “${name}”, so this stops sharing it for everyone.`;
     }
-    return sharing?.phase === 'member'
-      ? `You will leave “${name}”. Its other members keep it.`
-      : [];
+    if (sharing?.phase !== 'member') {
+      return [];
+    }
+    const unsent = sharing.waiting > 0 ? ', without your unsent changes' : '';
+    return `You will leave “${name}”. Its other members keep it${unsent}.`;
   });
 }
