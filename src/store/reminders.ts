@@ -89,11 +89,15 @@ function saveIfChanged(
 async function startOver(app: AppStore): Promise<ReminderPlan> {
   const {reminders, clock} = app.services;
   await app.writes.settled();
-  const stored = await readValues(app, [REMINDERS_KEY], reminderPlanSchema);
+  const values = await readValues(app, [REMINDERS_KEY], reminderPlanSchema);
+  const stored = values.get(REMINDERS_KEY) ?? EMPTY_PLAN;
+  const shown = stored.pending.filter(({at}) => at <= clock.now());
+  const plan = {...stored, pending: shown};
+  saveIfChanged(app, stored, plan);
+
   const pendingIds = await reminders.pendingIds();
   await Promise.all(pendingIds.map(id => reminders.cancel(id)));
-  const {pending, told} = stored.get(REMINDERS_KEY) ?? EMPTY_PLAN;
-  return {pending: pending.filter(({at}) => at <= clock.now()), told};
+  return plan;
 }
 
 /** Touches the scheduler only for the reminders that differ. */

@@ -104,6 +104,20 @@ describe('permission', () => {
     expect(request).not.toHaveBeenCalled();
   });
 
+  test('withdrawn overnight does not make that morning’s reminder count as shown', async () => {
+    const app = await launchHome('2027-03-10T22:00');
+    addRoom(app, LOW_BATH);
+    app.services.reminders.permission = 'refused';
+    const silenced = await relaunch(app);
+
+    app.services.clock.set('2027-03-11T12:00');
+    app.services.reminders.permission = 'granted';
+
+    expect(await pendingIn(await relaunch(silenced))).toMatchObject([
+      {at: '2027-03-11 12:00'},
+    ]);
+  });
+
   test('given later brings the reminders that were missed', async () => {
     const app = await refuse();
 
