@@ -5,10 +5,9 @@ import {EmptyState} from '../../components/EmptyState';
 import {Group} from '../../components/Group';
 import {RadioRow} from '../../components/RadioRow';
 import {usePagePadding} from '../../components/usePagePadding';
-import {useApp, useHousehold} from '../../context/AppContext';
+import {useApp, useCurrency, useHousehold} from '../../context/AppContext';
 import {sizes} from '../../context/theme';
 import {currencyName, findCurrencies} from '../../domain/currencies';
-import {detailsOf} from '../../domain/household';
 import type {ScreenProps} from '../../navigation/types';
 import {editHousehold} from '../../store/householdActions';
 import {SearchBox} from './SearchBox';
@@ -19,7 +18,7 @@ export function CurrencyScreen({
   const app = useApp();
   const padding = usePagePadding();
   const householdId = useHousehold(household => household.id);
-  const {currency} = useHousehold(detailsOf);
+  const currency = useCurrency();
   const [search, setSearch] = useState('');
 
   function choose(code: string): void {

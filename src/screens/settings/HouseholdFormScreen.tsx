@@ -1,9 +1,10 @@
-import {useEffect, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {Button} from '../../components/Button';
 import {Form} from '../../components/form/Form';
 import {FormPage} from '../../components/form/FormPage';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {TextField} from '../../components/form/TextField';
+import {Leave} from '../../components/Leave';
 import {showToast} from '../../components/toast';
 import {useApp, useAppState} from '../../context/AppContext';
 import {useConfirm} from '../../context/ConfirmContext';
@@ -25,13 +26,6 @@ export function HouseholdFormScreen({navigation, route}: Props): ReactNode {
   const confirm = useConfirm();
   const {householdId} = route.params;
   const edited = useAppState(state => state.households.get(householdId ?? ''));
-  const isDeleted = householdId !== undefined && !edited;
-
-  useEffect(() => {
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  }, [isDeleted, navigation]);
 
   function save({name}: {name: string}): void {
     checkHomeNameIsFree(app.getState().households, name, edited);
@@ -61,8 +55,8 @@ export function HouseholdFormScreen({navigation, route}: Props): ReactNode {
     }
   }
 
-  if (isDeleted) {
-    return null;
+  if (householdId && !edited) {
+    return <Leave />;
   }
   return (
     <FormPage>
