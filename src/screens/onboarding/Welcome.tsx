@@ -8,7 +8,7 @@ import {sizes} from '../../context/theme';
 
 const PROMISES: {icon: IconName; text: string}[] = [
   {icon: 'gesture-tap', text: 'One tap logs a finished roll'},
-  {icon: 'calendar-clock-outline', text: 'See the day that you would run out'},
+  {icon: 'calendar-clock-outline', text: 'See when you will run out'},
   {icon: 'cart-check', text: 'The shopping list fills itself'},
 ];
 
@@ -37,7 +37,7 @@ export function Welcome(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  welcome: {gap: 8},
+  welcome: {gap: 8, paddingVertical: sizes.gap},
   brand: {gap: sizes.padding, marginBottom: 8},
   promise: {flexDirection: 'row', alignItems: 'center', gap: sizes.gap},
   words: {flexShrink: 1},

@@ -14,7 +14,7 @@ export function StockTools({roomId}: Props): ReactNode {
   return (
     <Row>
       <PillButton
-        icon="counter"
+        icon="tally-mark-5"
         title="Count rolls"
         onPress={() => navigation.navigate('CountRolls', {roomId})}
       />

@@ -54,7 +54,7 @@ function whatHappened({event, change, countAfter, isOpening}: HistoryEntry): {
       };
     case 'count':
       return {
-        icon: 'counter',
+        icon: 'tally-mark-5',
         title: `Counted ${countAfter}${change < 0 ? `, so ${-change} used` : ''}`,
       };
     case 'correction':

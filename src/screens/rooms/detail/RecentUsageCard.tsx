@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {Chart} from '../../../components/charts/Chart';
 import {useFormat, useHousehold, useToday} from '../../../context/AppContext';
 import {awayDaysOf} from '../../../domain/away';
 import {fromDayNumber, toDayNumber} from '../../../domain/days';
@@ -37,6 +38,19 @@ export function RecentUsageCard({room}: Props): ReactNode {
         {total > 0 ? `${format.rolls(total)} used` : 'No rolls used'} since{' '}
         {format.shortDay(days[0])}.
       </AppText>
+      {total > 0 && (
+        <Chart
+          kind="bars"
+          label="Rolls used each day"
+          columns={days.map(day => ({
+            label: format.shortDay(day),
+            title: format.day(day, today),
+          }))}
+          series={[{name: room.name, values: used}]}
+          valueText={format.rolls}
+          shortValueText={format.number}
+        />
+      )}
     </Card>
   );
 }

@@ -1,10 +1,10 @@
 import {useState, type ReactNode} from 'react';
 import {ChoiceField} from '../../../components/form/ChoiceField';
 import {Form} from '../../../components/form/Form';
+import {ProductField} from '../../../components/form/ProductField';
 import {SubmitButton} from '../../../components/form/SubmitButton';
 import {TextField} from '../../../components/form/TextField';
-import {useApp, useHousehold} from '../../../context/AppContext';
-import {productsByTitle, productTitle} from '../../../domain/products';
+import {useApp} from '../../../context/AppContext';
 import {roomForm} from '../../../domain/roomForms';
 import {countOf} from '../../../domain/roomLog';
 import {addRoom, editRoom, type NewRoom} from '../../../store/roomActions';
@@ -29,9 +29,6 @@ type Props = {room?: Room; onSaved(): void};
 
 export function RoomForm({room, onSaved}: Props): ReactNode {
   const app = useApp();
-  const products = useHousehold(household =>
-    productsByTitle(household.products),
-  );
   const [initial] = useState(() =>
     room ? asTyped(activeHousehold(app.getState()), room) : BLANK_ROOM,
   );
@@ -67,20 +64,12 @@ export function RoomForm({room, onSaved}: Props): ReactNode {
         icon="cupboard-outline"
         inputMode="numeric"
       />
-      {products.length > 0 && (
-        <ChoiceField
-          name="defaultProductId"
-          label="Default product"
-          hint="What goes on the list when this room is low."
-          choices={[
-            {value: '', label: 'None'},
-            ...products.map(product => ({
-              value: product.id,
-              label: productTitle(product),
-            })),
-          ]}
-        />
-      )}
+      <ProductField
+        name="defaultProductId"
+        label="Default product"
+        hint="What goes on the list when this room is low."
+        noneLabel="None"
+      />
       <SubmitButton />
     </Form>
   );

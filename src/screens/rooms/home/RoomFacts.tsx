@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   // Takes nearly all the spare width while the button is beside it.
   facts: {flexGrow: 100, flexShrink: 1, gap: 6},
   line: {columnGap: 8, rowGap: 2},
-  count: {alignItems: 'baseline'},
+  count: {alignItems: 'baseline', marginVertical: -4},
   text: {flexShrink: 1},
 });

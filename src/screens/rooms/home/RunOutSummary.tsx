@@ -22,7 +22,7 @@ export function RunOutSummary(): ReactNode {
     <View
       accessible
       role="summary"
-      aria-label={`${lead} ${figure}. ${detail}`}
+      aria-label={`${lead}: ${figure}. ${detail}`}
       style={styles.card}>
       <View style={styles.words}>
         <AppText variant="label" color="onPrimary">

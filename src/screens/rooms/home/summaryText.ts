@@ -4,7 +4,6 @@ import type {Format} from '../../../utils/format';
 import {sum} from '../../../utils/lists';
 import {inDaysText, plural, rollsText} from '../../../utils/words';
 
-/** The lead and the figure read as one sentence. */
 type Summary = {lead: string; figure: string; detail: string};
 
 export function summaryText(
@@ -20,17 +19,16 @@ export function summaryText(
     const where =
       empty.length === 1 ? empty[0].room.name : plural(empty.length, 'room');
     return {
-      lead: 'It’s time to',
-      figure: 'restock',
+      lead: 'Paper has run out',
+      figure: 'Time to restock',
       detail: `No rolls left in ${where}`,
     };
   }
   if (!runOut) {
     return {
-      lead: 'Your run-out date',
-      figure: 'starts with a tap',
-      detail:
-        'Tap −1 for each roll you finish, or just count them now and then.',
+      lead: 'Run-out date',
+      figure: 'Not known yet',
+      detail: 'Tap −1 for each roll you finish',
     };
   }
   const first = firstToRunOut(rooms);
