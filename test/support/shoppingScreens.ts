@@ -1,17 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import type {AppStore} from '../../src/store/appStore';
 import {addHousehold} from '../../src/store/householdActions';
-import {fakeServices} from '../fakes/services';
 import {renderApp} from './renderApp';
 import {fill, openTab} from './user';
 
 /** Starts the app with a household called Maple Street, on its List tab. */
-export async function openList(
-  furnish?: (app: AppStore) => unknown,
-  services = fakeServices(),
-) {
+export async function openList(furnish?: (app: AppStore) => unknown) {
+  // Keeps the sheet's and the badge's animations from running between steps.
+  jest.useFakeTimers();
   const started = await renderApp({
-    services,
     seed: app => {
       addHousehold(app, 'Maple Street');
       furnish?.(app);

@@ -1,17 +1,11 @@
 import {useMemo, type ReactNode} from 'react';
-import {Button} from '../../components/Button';
+import {DeleteButton} from '../../components/DeleteButton';
 import {Form} from '../../components/form/Form';
 import {FormPage} from '../../components/form/FormPage';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {Leave} from '../../components/Leave';
-import {
-  useAction,
-  useApp,
-  useCurrency,
-  useHousehold,
-} from '../../context/AppContext';
-import {useConfirm} from '../../context/ConfirmContext';
-import {productById, productTitle} from '../../domain/products';
+import {useApp, useCurrency, useHousehold} from '../../context/AppContext';
+import {productById} from '../../domain/products';
 import type {ScreenProps} from '../../navigation/types';
 import {
   addProduct,
@@ -19,7 +13,6 @@ import {
   editProduct,
   type NewProduct,
 } from '../../store/productActions';
-import type {Product} from '../../types/records';
 import {ProductFields} from './ProductFields';
 import {productAsTyped, productSchema} from './productSchema';
 import {returnToPurchase} from './returnToPurchase';
@@ -66,33 +59,13 @@ export function ProductFormScreen({
         <ProductFields scannedBarcode={barcode} onScan={scan} />
         <SubmitButton />
       </Form>
-      {product && <DeleteButton product={product} />}
+      {product && (
+        <DeleteButton
+          noun="product"
+          consequence="Its purchases stay in your history. Rooms that use it are left with no default product."
+          onDelete={() => deleteProduct(app, product.id)}
+        />
+      )}
     </FormPage>
-  );
-}
-
-function DeleteButton({product}: {product: Product}): ReactNode {
-  const confirm = useConfirm();
-  const run = useAction();
-
-  async function askToDelete(): Promise<void> {
-    const isSure = await confirm({
-      title: `Delete ${productTitle(product)}?`,
-      message:
-        'Its purchases stay in your history. Rooms that use it are left with no default product.',
-      confirmTitle: 'Delete',
-      isDestructive: true,
-    });
-    if (isSure) {
-      run(app => deleteProduct(app, product.id));
-    }
-  }
-
-  return (
-    <Button
-      variant="destructive"
-      title="Delete product"
-      onPress={askToDelete}
-    />
   );
 }

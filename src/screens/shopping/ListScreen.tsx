@@ -13,6 +13,7 @@ import {BasketCard} from './list/BasketCard';
 import {ListTools} from './list/ListTools';
 import {MovesCard} from './list/MovesCard';
 import {useItemActions} from './list/useItemActions';
+import {useTapGuard} from './list/useTapGuard';
 import {NewPurchaseForm} from './purchases/NewPurchaseForm';
 
 export function ListScreen({navigation, route}: TabProps<'List'>): ReactNode {
@@ -22,14 +23,19 @@ export function ListScreen({navigation, route}: TabProps<'List'>): ReactNode {
   // Kept as it was when tapped: if someone else checks it off meanwhile, both
   // packs were still bought.
   const [checkingOff, setCheckingOff] = useState<Basket>();
-  const closeCheckOff = (): void => setCheckingOff(undefined);
-  const actions = useItemActions(basket => {
+  const guard = useTapGuard();
+  const actions = useItemActions(guard, basket => {
     navigation.setParams({scanned: undefined});
     setCheckingOff(basket);
   });
 
   // A tap on a reminder can switch homes while the sheet is open.
   useEffect(() => setCheckingOff(undefined), [household.id]);
+
+  function finishCheckOff(): void {
+    guard.rest();
+    setCheckingOff(undefined);
+  }
 
   return (
     <>
@@ -55,11 +61,13 @@ export function ListScreen({navigation, route}: TabProps<'List'>): ReactNode {
       <AddButton label="Add item" onPress={() => setIsAdding(true)} />
       {isAdding && <AddItemSheet onClose={() => setIsAdding(false)} />}
       {checkingOff && (
-        <Sheet title="What did you buy?" onClose={closeCheckOff}>
+        <Sheet
+          title="What did you buy?"
+          onClose={() => setCheckingOff(undefined)}>
           <NewPurchaseForm
             basket={checkingOff}
             scanned={route.params?.scanned}
-            onSaved={closeCheckOff}
+            onSaved={finishCheckOff}
           />
         </Sheet>
       )}

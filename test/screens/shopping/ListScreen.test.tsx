@@ -23,10 +23,6 @@ function addThreeBaths(app: AppStore) {
 
 const pause = () => settle(() => jest.advanceTimersByTime(1000));
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 test('an empty list says “All stocked.”', async () => {
   await openList();
   expect(screen.getByText('All stocked.')).toBeOnTheScreen();
@@ -59,6 +55,15 @@ describe('a tick', () => {
   test('books once when a double tap lands on the row that moves up', async () => {
     const {app} = await openList(addThreeBaths);
     await tap('Check off Main bath');
+    await tap('Check off Kids');
+    expect(purchasesIn(app)).toHaveLength(1);
+  });
+
+  test('is ignored when it is the second half of a double tap on Save', async () => {
+    const {app} = await openList(addThreeBaths);
+    await tap(/^Main bath, 4 rolls, Low ·/);
+    await pause();
+    await tap('Save');
     await tap('Check off Kids');
     expect(purchasesIn(app)).toHaveLength(1);
   });

@@ -12,7 +12,7 @@ export function MovesCard({items, actions}: Props): ReactNode {
     <Group>
       <CardHeading
         title={`Move from ${items[0].move?.fromRoomName}`}
-        detail="You have rolls at home"
+        detail="Tap the arrows when you take the rolls"
       />
       {items.map(
         item =>

@@ -1,16 +1,13 @@
-import {useRef} from 'react';
 import {showToast} from '../../../components/toast';
-import {useAction, useApp} from '../../../context/AppContext';
+import {useApp} from '../../../context/AppContext';
 import {basketOf, oneTapPurchase, type Basket} from '../../../domain/basket';
 import type {ListItem} from '../../../domain/listItems';
-import type {AppStore} from '../../../store/appStore';
 import {removeItem} from '../../../store/listActions';
 import {activeOutlook} from '../../../store/selectors';
 import type {Move} from '../../../store/stockActions';
 import {moveWithFeedback} from '../../rooms/logWithFeedback';
 import {buyWithFeedback} from '../purchases/buyWithFeedback';
-
-const DOUBLE_TAP_MS = 400;
+import type {TapGuard} from './useTapGuard';
 
 export type ItemActions = {
   /** Books the purchase if all of it is known, and otherwise asks for the rest. */
@@ -21,10 +18,10 @@ export type ItemActions = {
 };
 
 export function useItemActions(
+  {run}: TapGuard,
   openSheet: (basket: Basket) => void,
 ): ItemActions {
   const {getState} = useApp();
-  const run = useSingleTap();
   const basketFor = (items: ListItem[]): Basket =>
     basketOf(items, activeOutlook(getState()));
 
@@ -46,18 +43,5 @@ export function useItemActions(
         const onUndo = removeItem(app, item);
         showToast(`Removed ${item.title} from the list.`, {onUndo});
       }),
-  };
-}
-
-/** A ticked row is gone at once, so a double tap would land on the next one. */
-function useSingleTap(): (action: (app: AppStore) => void) => void {
-  const run = useAction();
-  const isResting = useRef(false);
-  return action => {
-    if (!isResting.current) {
-      isResting.current = true;
-      setTimeout(() => (isResting.current = false), DOUBLE_TAP_MS);
-      run(action);
-    }
   };
 }

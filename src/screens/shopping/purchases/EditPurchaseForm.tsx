@@ -1,18 +1,16 @@
 import {useMemo, type ReactNode} from 'react';
-import {Button} from '../../../components/Button';
+import {DeleteButton} from '../../../components/DeleteButton';
 import {DateField} from '../../../components/form/DateField';
 import {Form} from '../../../components/form/Form';
 import {SubmitButton} from '../../../components/form/SubmitButton';
 import {Group} from '../../../components/Group';
 import {ListRow} from '../../../components/ListRow';
 import {
-  useAction,
   useApp,
   useCurrency,
   useHousehold,
   useToday,
 } from '../../../context/AppContext';
-import {useConfirm} from '../../../context/ConfirmContext';
 import {dayAt} from '../../../domain/days';
 import {purchaseTitle} from '../../../domain/purchases';
 import {priceAsTyped} from '../../../domain/typedNumbers';
@@ -58,35 +56,17 @@ export function EditPurchaseForm({purchase, onSaved}: Props): ReactNode {
       <ReceiptFields bought={purchase} />
       <DateField name="day" label="Date" latest={today} />
       <SubmitButton />
-      <DeleteButton purchase={purchase} />
+      <DeleteButton
+        noun="purchase"
+        consequence={deletionText(purchase)}
+        onDelete={() => deletePurchase(app, purchase.id)}
+      />
     </Form>
   );
 }
 
-function DeleteButton({purchase}: Pick<Props, 'purchase'>): ReactNode {
-  const confirm = useConfirm();
-  const run = useAction();
-
-  async function askToDelete(): Promise<void> {
-    const isSure = await confirm({
-      title: 'Delete this purchase?',
-      message:
-        purchase.restocks.length > 0
-          ? `It leaves your spend, and takes back its ${rollsText(purchase.rollsTotal)} unless you have counted since.`
-          : 'It leaves your spend. No room’s count changes.',
-      confirmTitle: 'Delete',
-      isDestructive: true,
-    });
-    if (isSure) {
-      run(app => deletePurchase(app, purchase.id));
-    }
-  }
-
-  return (
-    <Button
-      variant="destructive"
-      title="Delete purchase"
-      onPress={askToDelete}
-    />
-  );
+function deletionText({restocks, rollsTotal}: Purchase): string {
+  return restocks.length > 0
+    ? `It will no longer count in your spend, and the ${rollsText(rollsTotal)} will be taken back unless you have counted since.`
+    : 'It will no longer count in your spend. No room’s count changes.';
 }
