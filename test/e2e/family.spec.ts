@@ -1,0 +1,83 @@
+import type {Page} from '@playwright/test';
+import {
+  expect,
+  fill,
+  openTab,
+  restart,
+  showToCamera,
+  tap,
+  test,
+} from './support/phone';
+
+const choose = (phone: Page, name: string) =>
+  phone.getByRole('radio', {name, exact: true}).click();
+
+async function scanFamilyPack(phone: Page) {
+  await openTab(phone, 'List');
+  await tap(phone, 'Products');
+  await tap(phone, 'Scan');
+  await showToCamera(phone, '4006381333931');
+  await fill(phone, 'Brand', 'Everyday');
+  await fill(phone, 'Rolls per pack', '30');
+  await fill(phone, 'Sheets per roll', '220');
+  await fill(phone, 'Ply', '2');
+  await fill(phone, 'Usual price', '18.99');
+  await tap(phone, 'Save');
+  await expect(phone.getByText('$18.99')).toBeVisible();
+  await phone.getByLabel(/back$/i).filter({visible: true}).click();
+}
+
+async function addRoom(phone: Page, kind: string, name: string, rolls: number) {
+  await tap(phone, 'Add room');
+  await fill(phone, 'Room name', name);
+  await fill(phone, 'Rolls now', String(rolls));
+  await choose(phone, kind);
+  await choose(phone, 'Everyday');
+  await tap(phone, 'Save');
+}
+
+async function expectOnHome(phone: Page, rollsByRoom: Record<string, number>) {
+  await openTab(phone, 'Home');
+  for (const [room, rolls] of Object.entries(rollsByRoom)) {
+    const name = new RegExp(`^${room}, ${rolls} roll`);
+    await expect(phone.getByRole('button', {name})).toBeVisible();
+  }
+}
+
+// Every room is low at 4, and the main bath has one roll left.
+test.beforeEach(async ({phone}) => {
+  await fill(phone, 'Room name', 'Downstairs');
+  await fill(phone, 'Rolls now', '8');
+  await tap(phone, 'Get started');
+  await scanFamilyPack(phone);
+  await openTab(phone, 'Home');
+  await addRoom(phone, 'Bathroom', 'Main bath', 1);
+});
+
+test('a family tops up a low bathroom from its closet, and buys nothing', async ({
+  phone,
+}) => {
+  await addRoom(phone, 'Storage', 'Closet', 20);
+
+  await openTab(phone, 'List');
+  await tap(phone, 'Move 7 from Closet to Main bath');
+
+  await expect(phone.getByText('All stocked.')).toBeVisible();
+  await expectOnHome(phone, {'Main bath': 8, Closet: 13});
+});
+
+test('a family with an empty closet buys one pack for all its rooms', async ({
+  phone,
+}) => {
+  await addRoom(phone, 'Bathroom', 'Kids', 3);
+  await addRoom(phone, 'Storage', 'Closet', 0);
+
+  await openTab(phone, 'List');
+  await tap(phone, 'Check off all: Everyday');
+
+  await expect(
+    phone.getByText('Bought 1 pack of 30 for 3 rooms · $18.99'),
+  ).toBeVisible();
+  await restart(phone);
+  await expectOnHome(phone, {'Main bath': 8, Kids: 8, Closet: 18});
+});
