@@ -15,6 +15,7 @@ import {Badge} from './Badge';
 import {HouseholdsSheet} from './HouseholdsSheet';
 import {Icon} from './Icon';
 import {Row} from './Row';
+import {SyncIndicator} from './SyncIndicator';
 import {Touchable} from './Touchable';
 import {usePageMargins} from './usePagePadding';
 
@@ -48,6 +49,7 @@ export function HouseholdStrip(): ReactNode {
         </Row>
         <Icon name="chevron-down" color="primaryText" />
       </Touchable>
+      <SyncIndicator />
       {isChoosing && <HouseholdsSheet onClose={() => setIsChoosing(false)} />}
     </View>
   );
@@ -64,11 +66,16 @@ function otherHomesWarning(state: AppState): string | undefined {
 
 const useStyles = makeStyles(({colors}) => ({
   strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: sizes.gap,
     borderBottomWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
   button: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: sizes.gap,

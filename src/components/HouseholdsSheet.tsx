@@ -38,6 +38,11 @@ export function HouseholdsSheet({onClose}: Props): ReactNode {
     navigation.navigate('HouseholdForm', {householdId});
   }
 
+  function openJoin(): void {
+    onClose();
+    navigation.navigate('Join');
+  }
+
   return (
     <Sheet title="Your homes" onClose={onClose}>
       <Group>
@@ -56,6 +61,12 @@ export function HouseholdsSheet({onClose}: Props): ReactNode {
         icon="home-plus-outline"
         onPress={openForm}
       />
+      <Button
+        title="Join a household"
+        variant="secondary"
+        icon="qrcode-scan"
+        onPress={openJoin}
+      />
     </Sheet>
   );
 }
@@ -64,6 +75,7 @@ type RowProps = {household: Household; onChoose(): void; onEdit(): void};
 
 function HouseholdRow({household, onChoose, onEdit}: RowProps): ReactNode {
   const isActive = useHousehold(active => active.id === household.id);
+  const isShared = useAppState(({sharing}) => sharing.has(household.id));
   const outlook = outlookOf(household, useToday());
   const {name} = detailsOf(household);
   const state = homeStateOf(outlook);
@@ -73,12 +85,14 @@ function HouseholdRow({household, onChoose, onEdit}: RowProps): ReactNode {
     rooms > 0
       ? `${rollsText(rolls)} in ${plural(rooms, 'room')}`
       : 'No rooms yet';
+  // A joined home may well have the same name as one's own.
+  const subtitle = isShared ? `Shared, ${stock.toLowerCase()}` : stock;
   const needsPaper = state !== 'ok';
   return (
     <RadioRow
       title={name}
-      subtitle={stock}
-      label={needsPaper ? `${name}, ${stock}, ${state}` : undefined}
+      subtitle={subtitle}
+      label={needsPaper ? `${name}, ${subtitle}, ${state}` : undefined}
       isChosen={isActive}
       onChoose={onChoose}
       badge={needsPaper && <StateBadge state={state} />}

@@ -20,6 +20,9 @@ const light = {
   toastAction: '#90caf9',
   logoLightShade: '#bbdefb',
   logoDeepShade: '#64b5f6',
+  // Dark on light in both themes: not every scanner reads an inverted code.
+  qrInk: '#000000',
+  qrPaper: '#ffffff',
   scrim: '#00000099',
 };
 

@@ -9,6 +9,9 @@ import {useColors} from '../context/ThemeContext';
 import {SaleFormScreen} from '../screens/calendar/SaleFormScreen';
 import {StockupFormScreen} from '../screens/calendar/StockupFormScreen';
 import {TripFormScreen} from '../screens/calendar/TripFormScreen';
+import {HouseholdScreen} from '../screens/household/HouseholdScreen';
+import {InviteScreen} from '../screens/household/InviteScreen';
+import {JoinScreen} from '../screens/household/JoinScreen';
 import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
 import {ProductDetailScreen} from '../screens/products/ProductDetailScreen';
 import {ProductFormScreen} from '../screens/products/ProductFormScreen';
@@ -108,6 +111,8 @@ export function AppNavigator(): ReactNode {
               title: route.params.householdId ? 'Edit home' : 'Add home',
             })}
           />
+          <Stack.Screen name="Household" component={HouseholdScreen} />
+          <Stack.Screen name="Invite" component={InviteScreen} />
           <Stack.Screen name="Currency" component={CurrencyScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen
@@ -139,6 +144,7 @@ export function AppNavigator(): ReactNode {
           options={noHeader}
         />
       )}
+      <Stack.Screen name="Join" component={JoinScreen} />
       <Stack.Screen name="Restore" component={RestoreScreen} />
     </Stack.Navigator>
   );

@@ -39,6 +39,9 @@ export type StackRoutes = {
   Purchases: undefined;
   PurchaseForm: {purchaseId?: string; scanned?: Scanned} | undefined;
   HouseholdForm: {householdId?: string};
+  Household: undefined;
+  Invite: undefined;
+  Join: undefined;
   Currency: undefined;
   Restore: undefined;
   About: undefined;

@@ -38,6 +38,11 @@ export function OnboardingScreen({
       </Form>
       <Group title="Already using Spareroll?">
         <ListRow
+          icon="qrcode-scan"
+          title="Join a household"
+          onPress={() => navigation.navigate('Join')}
+        />
+        <ListRow
           icon="backup-restore"
           title="Restore a backup"
           onPress={() => navigation.navigate('Restore')}

@@ -4,11 +4,12 @@ import {AddButton} from '../../components/AddButton';
 import {EmptyState} from '../../components/EmptyState';
 import {RemindersOffBanner} from '../../components/RemindersOffBanner';
 import {usePagePadding} from '../../components/usePagePadding';
-import {useHousehold} from '../../context/AppContext';
+import {useAppState, useHousehold} from '../../context/AppContext';
 import {sizes} from '../../context/theme';
 import {activeRooms} from '../../domain/rooms';
 import type {TabProps} from '../../navigation/types';
 import type {Room} from '../../types/records';
+import {CatchUpCard, isCatchingUp} from '../household/CatchUpCard';
 import {ArchiveLink} from './home/ArchiveLink';
 import {RoomCard} from './home/RoomCard';
 import {RunOutSummary} from './home/RunOutSummary';
@@ -18,6 +19,7 @@ import {StockTools} from './StockTools';
 export function HomeScreen({navigation}: TabProps<'Home'>): ReactNode {
   const padding = usePagePadding({hasAddButton: true});
   const rooms = useHousehold(household => activeRooms(household.rooms));
+  const isBehind = useAppState(isCatchingUp);
   const openNewRoom = (): void => navigation.navigate('RoomForm');
 
   return (
@@ -30,19 +32,23 @@ export function HomeScreen({navigation}: TabProps<'Home'>): ReactNode {
         ListHeaderComponent={
           rooms.length > 0 ? (
             <View style={styles.header}>
-              <RunOutSummary />
+              {isBehind ? <CatchUpCard /> : <RunOutSummary />}
               <RemindersOffBanner />
               <StockTools />
             </View>
           ) : null
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="paper-roll-outline"
-            title="Add your first room."
-            hint="Each bathroom or closet keeps its own count."
-            action={{title: 'Add a room', onPress: openNewRoom}}
-          />
+          isBehind ? (
+            <CatchUpCard />
+          ) : (
+            <EmptyState
+              icon="paper-roll-outline"
+              title="Add your first room."
+              hint="Each bathroom or closet keeps its own count."
+              action={{title: 'Add a room', onPress: openNewRoom}}
+            />
+          )
         }
         ListFooterComponent={ArchiveLink}
       />

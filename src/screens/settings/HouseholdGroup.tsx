@@ -2,14 +2,17 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {Group} from '../../components/Group';
 import {ListRow} from '../../components/ListRow';
-import {useHousehold} from '../../context/AppContext';
+import {useAppState, useHousehold} from '../../context/AppContext';
 import {currencyName} from '../../domain/currencies';
 import {detailsOf} from '../../domain/household';
+import {activeSharing} from '../../store/sharingSelectors';
+import {sharingSummary} from '../household/wording';
 
 export function HouseholdGroup(): ReactNode {
   const navigation = useNavigation();
   const householdId = useHousehold(household => household.id);
   const {name, currency} = useHousehold(detailsOf);
+  const summary = useAppState(state => sharingSummary(activeSharing(state)));
   return (
     <Group title="This home">
       <ListRow
@@ -17,6 +20,12 @@ export function HouseholdGroup(): ReactNode {
         title="Name"
         subtitle={name}
         onPress={() => navigation.navigate('HouseholdForm', {householdId})}
+      />
+      <ListRow
+        icon="account-group-outline"
+        title="Household"
+        subtitle={summary}
+        onPress={() => navigation.navigate('Household')}
       />
       <ListRow
         icon="cash-multiple"

@@ -1,0 +1,49 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {z} from 'zod';
+import {Form} from '../../components/form/Form';
+import {SubmitButton} from '../../components/form/SubmitButton';
+import {TextField} from '../../components/form/TextField';
+import {RuleError} from '../../domain/ruleError';
+import {checkInvite} from '../../store/sharingActions';
+
+const schema = z.object({
+  invite: z.string().trim().min(1, 'Paste the invite here.'),
+});
+
+type Props = {autoFocus?: boolean; onInvite(invite: string): void};
+
+export function PasteInviteForm({autoFocus, onInvite}: Props): ReactNode {
+  function take({invite}: {invite: string}): void {
+    try {
+      checkInvite(invite);
+    } catch (error) {
+      throw error instanceof RuleError
+        ? new RuleError(error.message, 'invite')
+        : error;
+    }
+    onInvite(invite);
+  }
+
+  return (
+    <Form schema={schema} initialValues={{invite: ''}} onSubmit={take}>
+      <TextField
+        name="invite"
+        label="Invite"
+        hint="Paste the whole message that you were sent."
+        multiline
+        submitBehavior="blurAndSubmit"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        autoFocus={autoFocus}
+        style={styles.input}
+      />
+      <SubmitButton title="Continue" />
+    </Form>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {height: 140, textAlignVertical: 'top'},
+});
