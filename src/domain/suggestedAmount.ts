@@ -1,7 +1,7 @@
 import {LIMITS} from '../types/limits';
 import {sum} from '../utils/lists';
 import type {Outlook} from './outlook';
-import {packsToBuy, spaceIn} from './topUp';
+import {packsToBuy} from './topUp';
 
 export interface Need {
   /** The days of use between today and the purchase. */
@@ -43,7 +43,7 @@ export function amountToBuy(
 /** A stock-up goes into storage, or is shared among the rooms if there is none. */
 function spaceAfterUsing(used: number, {rooms, hasStorage}: Outlook): number {
   const keepers = rooms.filter(({room}) => room.isStorage || !hasStorage);
-  const capacity = sum(keepers.map(room => spaceIn({...room, rollsLeft: 0})));
+  const capacity = sum(keepers.map(({room}) => room.capacity ?? Infinity));
   const stock = sum(keepers.map(room => room.rollsLeft));
   const space = capacity - Math.max(0, Math.round(stock - used));
   return Math.min(Math.max(0, space), LIMITS.rolls);
