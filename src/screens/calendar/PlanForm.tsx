@@ -2,13 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import type {FormikValues} from 'formik';
 import type {ReactNode} from 'react';
 import type {ZodType} from 'zod';
-import {Button} from '../../components/Button';
+import {DeleteButton} from '../../components/DeleteButton';
 import {Form} from '../../components/form/Form';
 import {FormPage} from '../../components/form/FormPage';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {Leave} from '../../components/Leave';
-import {useAction, useApp, useHousehold} from '../../context/AppContext';
-import {useConfirm} from '../../context/ConfirmContext';
+import {useApp, useHousehold} from '../../context/AppContext';
 import type {PlanFields} from '../../domain/plans';
 import {addPlan, deletePlan, editPlan} from '../../store/planActions';
 
@@ -31,8 +30,6 @@ export function PlanForm<Typed extends FormikValues>({
   children,
 }: Props<Typed>): ReactNode {
   const app = useApp();
-  const run = useAction();
-  const confirm = useConfirm();
   const navigation = useNavigation();
   const isDeleted = useHousehold(({deletedIds}) => deletedIds.has(id ?? ''));
 
@@ -45,18 +42,6 @@ export function PlanForm<Typed extends FormikValues>({
     navigation.goBack();
   }
 
-  async function askToDelete(planId: string): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Delete the ${noun}?`,
-      message: 'This can’t be undone.',
-      confirmTitle: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      run(() => deletePlan(app, planId));
-    }
-  }
-
   if (isDeleted) {
     return <Leave />;
   }
@@ -67,10 +52,10 @@ export function PlanForm<Typed extends FormikValues>({
         <SubmitButton />
       </Form>
       {id !== undefined && (
-        <Button
-          variant="destructive"
-          title={`Delete ${noun}`}
-          onPress={() => askToDelete(id)}
+        <DeleteButton
+          noun={noun}
+          consequence="This can’t be undone."
+          onDelete={() => deletePlan(app, id)}
         />
       )}
     </FormPage>
