@@ -53,7 +53,7 @@ export function totalsByBrand(purchases: readonly Purchase[]): BrandTotals[] {
 }
 
 /** Compares per 100 sheets, since rolls differ in length. Unknown prices go last. */
-export function cheaperFirst(a: UnitPrices, b: UnitPrices): number {
+function cheaperFirst(a: UnitPrices, b: UnitPrices): number {
   const unknown = Number.MAX_VALUE;
   return (
     (a.per100Sheets ?? unknown) - (b.per100Sheets ?? unknown) ||

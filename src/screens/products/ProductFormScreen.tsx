@@ -32,11 +32,11 @@ export function ProductFormScreen({
   function save(fields: NewProduct): void {
     if (productId) {
       editProduct(app, productId, fields);
-    }
-    const savedId = productId ?? addProduct(app, fields);
-    if (purpose) {
-      returnToPurchase(navigation, purpose, savedId);
+      navigation.goBack();
+    } else if (purpose) {
+      returnToPurchase(navigation, purpose, addProduct(app, fields));
     } else {
+      addProduct(app, fields);
       navigation.goBack();
     }
   }

@@ -2,6 +2,8 @@ import {useEffect, useState, type ReactNode} from 'react';
 import {AddButton} from '../../components/AddButton';
 import {EmptyState} from '../../components/EmptyState';
 import {Page} from '../../components/Page';
+import {PillButton} from '../../components/PillButton';
+import {Row} from '../../components/Row';
 import {Sheet} from '../../components/Sheet';
 import {useToday} from '../../context/AppContext';
 import {useHouseholdOnShow} from '../../context/useHouseholdOnShow';
@@ -10,8 +12,8 @@ import {shoppingListOf} from '../../domain/shoppingList';
 import type {TabProps} from '../../navigation/types';
 import {AddItemSheet} from './list/AddItemSheet';
 import {BasketCard} from './list/BasketCard';
-import {ListTools} from './list/ListTools';
 import {MovesCard} from './list/MovesCard';
+import {ShareListButton} from './list/ShareListButton';
 import {useItemActions} from './list/useItemActions';
 import {useTapGuard} from './list/useTapGuard';
 import {NewPurchaseForm} from './purchases/NewPurchaseForm';
@@ -40,7 +42,18 @@ export function ListScreen({navigation, route}: TabProps<'List'>): ReactNode {
   return (
     <>
       <Page hasAddButton>
-        <ListTools toBuy={toBuy} />
+        <Row>
+          <PillButton
+            icon="package-variant-closed"
+            title="Products"
+            onPress={() => navigation.navigate('Products')}
+          />
+          <PillButton
+            icon="receipt-text-outline"
+            title="Purchases"
+            onPress={() => navigation.navigate('Purchases')}
+          />
+        </Row>
         {toMove.length > 0 && <MovesCard items={toMove} actions={actions} />}
         {toBuy.map(basket => (
           <BasketCard
@@ -49,6 +62,7 @@ export function ListScreen({navigation, route}: TabProps<'List'>): ReactNode {
             actions={actions}
           />
         ))}
+        {toBuy.length > 0 && <ShareListButton baskets={toBuy} />}
         {toMove.length + toBuy.length === 0 && (
           <EmptyState
             icon="cart-check"
