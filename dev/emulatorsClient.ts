@@ -5,13 +5,19 @@ import {
   inMemoryPersistence,
   type Persistence,
 } from 'firebase/auth';
-import {connectFirestoreEmulator, getFirestore} from 'firebase/firestore';
+import {
+  connectFirestoreEmulator,
+  initializeFirestore,
+} from 'firebase/firestore';
 import {connectFunctionsEmulator, getFunctions} from 'firebase/functions';
 import firebaseJson from '../firebase.json';
 import type {FirebaseClients} from '../src/services/firebase/cloud';
 
 /** The project that emulators.mjs starts. Any API key will do. */
-const SETTINGS = {projectId: 'demo-spareroll', apiKey: 'emulator'};
+export const EMULATED_PROJECT = {
+  projectId: 'demo-spareroll',
+  apiKey: 'emulator',
+};
 
 /** One phone's Firebase clients, to be handed to `createFirebaseCloud`. */
 export function connectToEmulators(
@@ -19,9 +25,12 @@ export function connectToEmulators(
   persistence: Persistence = inMemoryPersistence,
 ): FirebaseClients {
   const at = firebaseJson.emulators;
-  const app = initializeApp(SETTINGS, phoneName);
+  const app = initializeApp(EMULATED_PROJECT, phoneName);
   const auth = initializeAuth(app, {persistence});
-  const firestore = getFirestore(app);
+  // On a busy computer the SDK may choose long polling, which stalls the emulator.
+  const firestore = initializeFirestore(app, {
+    experimentalAutoDetectLongPolling: false,
+  });
   const functions = getFunctions(app);
   connectAuthEmulator(auth, `http://${at.auth.host}:${at.auth.port}`, {
     disableWarnings: true,

@@ -8,14 +8,12 @@ import {
   serverTimestamp,
   setDoc,
   Timestamp,
-} from 'firebase/firestore';
-import {databaseAs, seed, startEachTestEmpty} from './support/database';
+} from 'firebase/firestore/lite';
+import {databaseAs, seed} from './support/database';
 
 const HOME = 'households/home';
 const profile = {epoch: 2, ciphertext: 'c2VhbGVk'};
 const newProfile = {epoch: 2, ciphertext: 'bmV3'};
-
-startEachTestEmpty();
 
 // Olive owns the household, Max is a member, Rex was removed, and Sam is a
 // stranger with a household of his own.

@@ -1,15 +1,13 @@
 import {randomUUID} from 'node:crypto';
-import {Caller, profile, startEachTestWithHousehold} from '../support/callers';
-import {
-  seed,
-  startEachTestEmpty,
-  stored,
-  wholeDatabase,
-} from '../support/database';
+import {Caller, profile, newHousehold} from '../support/callers';
+import {seed, stored, dumpOf} from '../support/database';
 
-startEachTestEmpty();
-const {householdId, home, owner, member, stranger} =
-  startEachTestWithHousehold();
+let householdId: string, home: string;
+let owner: Caller, member: Caller, stranger: Caller;
+
+beforeEach(async () => {
+  ({householdId, home, owner, member, stranger} = await newHousehold());
+});
 
 describe.each([
   'createHousehold',
@@ -42,9 +40,9 @@ describe('createHousehold', () => {
   });
 
   test('changes nothing when called twice', async () => {
-    const before = await wholeDatabase();
+    const before = await dumpOf(householdId);
     expect(await create(owner)).toBe('done');
-    expect(await wholeDatabase()).toEqual(before);
+    expect(await dumpOf(householdId)).toEqual(before);
   });
 
   test("refuses the id of someone else's household", async () => {
@@ -72,7 +70,7 @@ describe('deleteHousehold', () => {
   test('leaves no member, invite or change behind', async () => {
     await seed({[`${home}/changes/one`]: {epoch: 1}});
     await remove(owner);
-    expect(await wholeDatabase()).toEqual({});
+    expect(await dumpOf(householdId)).toEqual({});
   });
 
   test('succeeds when called twice', async () => {

@@ -1,18 +1,17 @@
-import {Timestamp} from 'firebase/firestore';
-import {
-  type Caller,
-  newCode,
-  profile,
-  startEachTestWithHousehold,
-} from '../support/callers';
-import {seed, startEachTestEmpty, stored, storedIn} from '../support/database';
+import {Timestamp} from 'firebase/firestore/lite';
+import {type Caller, newCode, profile, newHousehold} from '../support/callers';
+import {seed, stored, invitesTo} from '../support/database';
 
-startEachTestEmpty();
-const {householdId, home, owner, member, stranger, invite} =
-  startEachTestWithHousehold();
+let householdId: string, home: string;
+let owner: Caller, member: Caller, stranger: Caller;
+let invite: () => Promise<string>;
+
+beforeEach(async () => {
+  ({householdId, home, owner, member, stranger, invite} = await newHousehold());
+});
 
 async function openInvite() {
-  const invites = Object.entries(await storedIn('invites'));
+  const invites = Object.entries(await invitesTo(householdId));
   const [path, {expiresAt}] = invites.find(([, each]) => !each.redeemedBy)!;
   return {path, expiresAt};
 }
@@ -34,14 +33,14 @@ describe('createInvite', () => {
 
   test('does not store the code', async () => {
     const code = await invite();
-    expect(JSON.stringify(await storedIn('invites'))).not.toContain(code);
+    expect(JSON.stringify(await invitesTo(householdId))).not.toContain(code);
   });
 
   test('changes nothing when called twice', async () => {
     const code = await invite();
-    const before = await storedIn('invites');
+    const before = await invitesTo(householdId);
     expect(await create(owner, {code})).toBe('done');
-    expect(await storedIn('invites')).toEqual(before);
+    expect(await invitesTo(householdId)).toEqual(before);
   });
 
   test('refuses a member who is not the owner', async () => {

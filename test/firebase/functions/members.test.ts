@@ -1,13 +1,13 @@
-import {
-  type Caller,
-  profile,
-  startEachTestWithHousehold,
-} from '../support/callers';
-import {seed, startEachTestEmpty, stored} from '../support/database';
+import {type Caller, profile, newHousehold} from '../support/callers';
+import {seed, stored} from '../support/database';
 
-startEachTestEmpty();
-const {householdId, home, owner, member, stranger, invite} =
-  startEachTestWithHousehold();
+let householdId: string, home: string;
+let owner: Caller, member: Caller, stranger: Caller;
+let invite: () => Promise<string>;
+
+beforeEach(async () => {
+  ({householdId, home, owner, member, stranger, invite} = await newHousehold());
+});
 
 const memberDocument = ({uid}: Caller) => stored(`${home}/members/${uid}`);
 const remove = (caller: Caller, uid: string) =>

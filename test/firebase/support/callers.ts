@@ -1,5 +1,5 @@
 import {randomBytes, randomUUID} from 'node:crypto';
-import {deleteApp, getApps} from 'firebase/app';
+import {deleteApp} from 'firebase/app';
 import {signInAnonymously} from 'firebase/auth';
 import {httpsCallable} from 'firebase/functions';
 import {connectToEmulators} from '../../../dev/emulatorsClient';
@@ -8,10 +8,20 @@ export const profile = {epoch: 1, ciphertext: 'c2VhbGVk'};
 
 export const newCode = () => randomBytes(16).toString('base64url');
 
+const callers: Caller[] = [];
+
 /** Calls the functions directly, with none of the app's code in between. */
 export class Caller {
   uid = '';
   private clients = connectToEmulators(randomUUID());
+
+  constructor() {
+    callers.push(this);
+  }
+
+  close() {
+    return deleteApp(this.clients.auth.app);
+  }
 
   async signIn() {
     this.uid = (await signInAnonymously(this.clients.auth)).user.uid;
@@ -27,8 +37,10 @@ export class Caller {
   }
 }
 
-/** Gives each test of the file a household with an owner and one member. */
-export function startEachTestWithHousehold() {
+afterEach(() => Promise.all(callers.splice(0).map(caller => caller.close())));
+
+/** A new household with an owner and one member, and someone outside it. */
+export async function newHousehold() {
   const householdId = randomUUID();
   const [owner, member, stranger] = [new Caller(), new Caller(), new Caller()];
 
@@ -37,14 +49,13 @@ export function startEachTestWithHousehold() {
     return code;
   }
 
-  beforeAll(() => Promise.all([owner, member, stranger].map(c => c.signIn())));
-  beforeEach(async () => {
-    await owner.call('createHousehold', {householdId, profile});
-    const code = await invite();
-    await member.call('redeemInvite', {householdId, code, profile});
+  await Promise.all([owner, member, stranger].map(caller => caller.signIn()));
+  await owner.call('createHousehold', {householdId, profile});
+  await member.call('redeemInvite', {
+    householdId,
+    code: await invite(),
+    profile,
   });
-  afterAll(() => Promise.all(getApps().map(deleteApp)));
-
   const home = `households/${householdId}`;
   return {householdId, home, owner, member, stranger, invite};
 }

@@ -1,71 +1,71 @@
+import {randomUUID} from 'node:crypto';
+import {initializeApp} from 'firebase/app';
 import {
-  initializeTestEnvironment,
-  type RulesTestEnvironment,
-} from '@firebase/rules-unit-testing';
-import {
-  collectionGroup,
+  collection,
+  connectFirestoreEmulator,
   doc,
-  type DocumentData,
-  type Firestore,
+  documentId,
   getDoc,
   getDocs,
+  getFirestore,
+  query,
   setLogLevel,
+  where,
   writeBatch,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
+import type {DocumentData, QueryConstraint} from 'firebase/firestore/lite';
+import {EMULATED_PROJECT} from '../../../dev/emulatorsClient';
+import firebaseJson from '../../../firebase.json';
 
-let environment: RulesTestEnvironment;
+// The SDK logs every refusal, and these tests cause many.
+setLogLevel('silent');
 
-/** Gives each test of the file an empty database. */
-export function startEachTestEmpty() {
-  beforeAll(async () => {
-    // The SDK logs every refusal, and these tests cause many.
-    setLogLevel('silent');
-    environment = await initializeTestEnvironment({});
-  });
-  beforeEach(() => environment.clearFirestore());
-  afterAll(() => environment.cleanup());
+function connect(mockUserToken?: string | {sub: string}) {
+  const {host, port} = firebaseJson.emulators.firestore;
+  const db = getFirestore(initializeApp(EMULATED_PROJECT, randomUUID()));
+  connectFirestoreEmulator(db, host, port, {mockUserToken});
+  return db;
 }
+
+/** The emulator applies no rules to this token. */
+const admin = connect('owner');
 
 /** The database as the rules show it to `uid`, or to someone not signed in. */
 export function databaseAs(uid: string | null) {
-  const context = uid
-    ? environment.authenticatedContext(uid)
-    : environment.unauthenticatedContext();
-  return context.firestore() as unknown as Firestore;
-}
-
-async function withoutRules<Result>(use: (db: Firestore) => Promise<Result>) {
-  let result!: Result;
-  await environment.withSecurityRulesDisabled(async context => {
-    result = await use(context.firestore() as unknown as Firestore);
-  });
-  return result;
+  return connect(uid ? {sub: uid} : undefined);
 }
 
 /** Merges fields into documents, by path. */
 export function seed(documents: Record<string, DocumentData>) {
-  return withoutRules(db => {
-    const batch = writeBatch(db);
-    for (const [path, fields] of Object.entries(documents)) {
-      batch.set(doc(db, path), fields, {merge: true});
-    }
-    return batch.commit();
-  });
+  const batch = writeBatch(admin);
+  for (const [path, fields] of Object.entries(documents)) {
+    batch.set(doc(admin, path), fields, {merge: true});
+  }
+  return batch.commit();
 }
 
-export function stored(path: string) {
-  return withoutRules(async db => (await getDoc(doc(db, path))).data());
+export async function stored(path: string) {
+  return (await getDoc(doc(admin, path))).data();
 }
 
-/** The documents of every collection with this name, by path. */
-export function storedIn(collectionName: string) {
-  return withoutRules(async db => {
-    const {docs} = await getDocs(collectionGroup(db, collectionName));
-    return Object.fromEntries(docs.map(each => [each.ref.path, each.data()]));
-  });
+/** The documents of a collection, by path. */
+async function storedIn(path: string, ...filters: QueryConstraint[]) {
+  const {docs} = await getDocs(query(collection(admin, path), ...filters));
+  return Object.fromEntries(docs.map(each => [each.ref.path, each.data()]));
 }
 
-export async function wholeDatabase() {
-  const names = ['households', 'members', 'changes', 'invites'];
-  return Object.assign({}, ...(await Promise.all(names.map(storedIn))));
+export const changesOf = (serverId: string) =>
+  storedIn(`households/${serverId}/changes`);
+
+export const invitesTo = (serverId: string) =>
+  storedIn('invites', where('householdId', '==', serverId));
+
+/** Every document that the server has about a household, by path. */
+export async function dumpOf(serverId: string) {
+  return {
+    ...(await storedIn('households', where(documentId(), '==', serverId))),
+    ...(await storedIn(`households/${serverId}/members`)),
+    ...(await changesOf(serverId)),
+    ...(await invitesTo(serverId)),
+  };
 }
