@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
-import {Group} from '../../components/Group';
-import {ListRow} from '../../components/ListRow';
 import {Page} from '../../components/Page';
 import {PillButton} from '../../components/PillButton';
+import {Row} from '../../components/Row';
 import {useAction, useHousehold} from '../../context/AppContext';
 import {roomsInOrder} from '../../domain/rooms';
 import type {ScreenProps} from '../../navigation/types';
@@ -30,23 +31,30 @@ export function ArchivedRoomsScreen({
   }
   return (
     <Page>
-      <Group footnote="These rooms stay in your charts. They are left out of Home, the list, reminders and the run-out date.">
-        {rooms.map(room => (
-          <ListRow
-            key={room.id}
-            title={room.name}
-            subtitle="See its history"
-            onPress={() => navigation.navigate('RoomDetail', {roomId: room.id})}
-            accessory={
-              <PillButton
-                title="Restore"
-                label={`Restore ${room.name}`}
-                onPress={() => run(app => unarchiveRoom(app, room))}
-              />
-            }
-          />
-        ))}
-      </Group>
+      <AppText color="secondaryText">
+        These rooms stay in your charts. They are left out of Home, the list,
+        reminders and the run-out date.
+      </AppText>
+      {rooms.map(room => (
+        <Card key={room.id} title={room.name}>
+          <Row>
+            <PillButton
+              icon="archive-arrow-up-outline"
+              title="Restore"
+              label={`Restore ${room.name}`}
+              onPress={() => run(app => unarchiveRoom(app, room))}
+            />
+            <PillButton
+              icon="history"
+              title="History"
+              label={`History of ${room.name}`}
+              onPress={() =>
+                navigation.navigate('RoomDetail', {roomId: room.id})
+              }
+            />
+          </Row>
+        </Card>
+      ))}
     </Page>
   );
 }

@@ -20,9 +20,9 @@ type Props = {roomId?: string; onClose(): void};
 export function MoveRollsSheet({roomId, onClose}: Props): ReactNode {
   const app = useApp();
   const outlook = useOutlook();
-  const rooms = outlook.rooms.map(({room, tally}) => ({
+  const rooms = outlook.rooms.map(({room, rollsLeft}) => ({
     value: room.id,
-    label: `${room.name} (${tally.count})`,
+    label: `${room.name} (${rollsLeft})`,
   }));
 
   function save(move: Move): void {

@@ -2,7 +2,7 @@ import {useEffect, useState, type ReactNode} from 'react';
 import {FormPage} from '../../components/form/FormPage';
 import {useHousehold} from '../../context/AppContext';
 import type {ScreenProps} from '../../navigation/types';
-import {RemoveRoomRows} from './form/RemoveRoomRows';
+import {RemoveRoomButtons} from './form/RemoveRoomButtons';
 import {RoomForm} from './form/RoomForm';
 import {RoomGone} from './RoomGone';
 
@@ -28,7 +28,7 @@ export function RoomFormScreen({
     <FormPage>
       <RoomForm room={room} onSaved={navigation.goBack} />
       {room && (
-        <RemoveRoomRows
+        <RemoveRoomButtons
           room={room}
           onArchived={navigation.popToTop}
           onDeleted={() => setWasDeletedHere(true)}

@@ -10,7 +10,6 @@ type Props = {roomId?: string};
 export function StockTools({roomId}: Props): ReactNode {
   const navigation = useNavigation();
   const canMove = useCanMoveRolls();
-  const [isMoving, setIsMoving] = useState(false);
   return (
     <Row>
       <PillButton
@@ -18,16 +17,23 @@ export function StockTools({roomId}: Props): ReactNode {
         title="Count rolls"
         onPress={() => navigation.navigate('CountRolls', {roomId})}
       />
-      {canMove && (
-        <PillButton
-          icon="swap-horizontal"
-          title="Move rolls"
-          onPress={() => setIsMoving(true)}
-        />
-      )}
-      {canMove && isMoving && (
+      {canMove && <MoveRollsButton roomId={roomId} />}
+    </Row>
+  );
+}
+
+function MoveRollsButton({roomId}: Props): ReactNode {
+  const [isMoving, setIsMoving] = useState(false);
+  return (
+    <>
+      <PillButton
+        icon="swap-horizontal"
+        title="Move rolls"
+        onPress={() => setIsMoving(true)}
+      />
+      {isMoving && (
         <MoveRollsSheet roomId={roomId} onClose={() => setIsMoving(false)} />
       )}
-    </Row>
+    </>
   );
 }

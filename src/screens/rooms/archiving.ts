@@ -5,7 +5,7 @@ import type {Room} from '../../types/records';
 
 export function archiveRoom(app: AppStore, room: Room): void {
   editRoom(app, room.id, {archived: true});
-  showToast(`Archived ${room.name}.`);
+  showToast(`Archived ${room.name}.`, {onUndo: () => unarchiveRoom(app, room)});
 }
 
 export function unarchiveRoom(app: AppStore, room: Room): void {

@@ -8,9 +8,10 @@ function isEstimated({rollsLeft, tally}: RoomOutlook): boolean {
   return rollsLeft !== tally.count;
 }
 
-/** "8 rolls", or "~5 rolls" for an estimate. */
+/** "8 rolls", or "About 5" for an estimate. */
 export function countText(outlook: RoomOutlook): string {
-  return `${isEstimated(outlook) ? '~' : ''}${rollsText(outlook.rollsLeft)}`;
+  const {rollsLeft} = outlook;
+  return isEstimated(outlook) ? `About ${rollsLeft}` : rollsText(rollsLeft);
 }
 
 /** "8 left", or "About 5 left" for an estimate. */

@@ -4,7 +4,6 @@ import {
   cardOf,
   GUEST_BATH,
   MAIN_BATH,
-  openRoom,
   openRoomForm,
   renderHome,
 } from '../../support/rooms';
@@ -47,7 +46,7 @@ test('the archive says when it is empty', async () => {
 test('an archived room shows its history but takes no logs', async () => {
   await openArchive();
 
-  await openRoom('Guest bath');
+  await tap('History of Guest bath');
 
   expect(screen.getByText('Started with 6 rolls')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: '−1 used'})).not.toBeOnTheScreen();

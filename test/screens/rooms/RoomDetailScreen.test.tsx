@@ -64,7 +64,7 @@ describe('after a week of logs', () => {
     await openRoom('Main bath');
 
     expect(
-      screen.getByText('About 7 rolls a week, going by 7 days of use.'),
+      screen.getByText('About 7 rolls a week, from 7 days of history.'),
     ).toBeOnTheScreen();
   });
 

@@ -37,7 +37,7 @@ function RoomPrediction({outlook: {runOut, prediction}}: Props): ReactNode {
       <Forecast
         runOut={runOut}
         dailyRate={dailyRate}
-        basis={`going by ${plural(sampleDays, 'day')} of use`}
+        basis={`from ${plural(sampleDays, 'day')} of history`}
       />
     </Card>
   );

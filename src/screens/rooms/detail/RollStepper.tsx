@@ -17,6 +17,7 @@ import {fonts} from '../../../context/theme';
 import {useColors} from '../../../context/ThemeContext';
 import {readWholeNumber} from '../../../domain/typedNumbers';
 import {LIMITS} from '../../../types/limits';
+import {rollsText} from '../../../utils/words';
 
 const NARROWEST_HALF = 120;
 
@@ -31,40 +32,38 @@ export function RollStepper({label, titleFor, onLog}: Props): ReactNode {
   const colors = useColors();
   const flexBasis = NARROWEST_HALF * useWindowDimensions().fontScale;
   const [typed, setTyped] = useState('1');
-  const [problem, setProblem] = useState<string>();
-  const box = useInputBox({hasError: !!problem, isActive: false});
   const reading = readWholeNumber(typed, 1, LIMITS.rolls);
   const rolls = 'value' in reading ? reading.value : 0;
+  // A field that was cleared for retyping is not yet a mistake.
+  const problem =
+    'problem' in reading && typed !== '' ? reading.problem : undefined;
+  const box = useInputBox({hasError: !!problem, isActive: false});
 
-  function change(amount: string | number): void {
-    setTyped(String(amount));
-    setProblem(undefined);
+  function step(by: number): void {
+    setTyped(String(rolls + by));
+    AccessibilityInfo.announceForAccessibility(rollsText(rolls + by));
   }
 
   function log(): void {
-    if ('problem' in reading) {
-      setProblem(reading.problem);
-      AccessibilityInfo.announceForAccessibility(reading.problem);
-    } else {
-      Keyboard.dismiss();
-      toastFailure(() => onLog(rolls));
-    }
+    Keyboard.dismiss();
+    toastFailure(() => onLog(rolls));
   }
 
   return (
     <>
-      <Row>
+      <Row style={styles.pair}>
         <View style={[box, styles.stepper, {flexBasis}]}>
           <IconButton
             icon="minus"
             label={`Fewer ${label.toLowerCase()}`}
             disabled={rolls <= 1}
-            onPress={() => change(rolls - 1)}
+            onPress={() => step(-1)}
           />
           <TextInput
             aria-label={label}
+            accessibilityHint={problem}
             value={typed}
-            onChangeText={change}
+            onChangeText={setTyped}
             inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus
@@ -74,12 +73,13 @@ export function RollStepper({label, titleFor, onLog}: Props): ReactNode {
             icon="plus"
             label={`More ${label.toLowerCase()}`}
             disabled={rolls === LIMITS.rolls}
-            onPress={() => change(rolls + 1)}
+            onPress={() => step(1)}
           />
         </View>
         <Button
           title={titleFor(rolls)}
           variant="secondary"
+          disabled={rolls === 0}
           onPress={log}
           style={[styles.button, {flexBasis}]}
         />
@@ -94,6 +94,7 @@ export function RollStepper({label, titleFor, onLog}: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  pair: {rowGap: 4},
   stepper: {flexGrow: 1, flexShrink: 1, gap: 0, paddingHorizontal: 0},
   amount: {
     flex: 1,
