@@ -1,8 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../support/renderApp';
 import {cardOf, MAIN_BATH, openRoom, renderHome} from '../support/rooms';
+import {itemsIn} from '../support/shopping';
 import {eventsIn, logDaily, restart} from '../support/store';
-import {fill, tap} from '../support/user';
+import {fill, openTab, settle, tap} from '../support/user';
+
+jest.useFakeTimers();
 
 test('check 1: onboarding leads to one card with 8 rolls, state ok', async () => {
   await renderApp();
@@ -18,6 +21,31 @@ test('check 1: onboarding leads to one card with 8 rolls, state ok', async () =>
   expect(cardOf('Main bath')).toHaveAccessibleName(
     /^Main bath, 8 rolls, OK, Low at 4/,
   );
+});
+
+test('check 2: one tap takes 5 rolls to 4, marks the room low and lists it', async () => {
+  const {app} = await renderHome([{...MAIN_BATH, rolls: 5}]);
+
+  await tap('Use one roll in Main bath');
+
+  expect(cardOf('Main bath')).toHaveAccessibleName(/^Main bath, 4 rolls, Low,/);
+  expect(itemsIn(app)).toMatchObject([{source: 'auto', quantityRolls: 4}]);
+  await openTab('List');
+  expect(
+    screen.getByRole('button', {name: 'Check off Main bath'}),
+  ).toBeOnTheScreen();
+});
+
+test('check 3: Undo within 5 s restores the count and dismisses the item', async () => {
+  await renderHome([{...MAIN_BATH, rolls: 5}]);
+  await tap('Use one roll in Main bath');
+  await settle(() => jest.advanceTimersByTime(4900));
+
+  await tap('Undo');
+
+  expect(cardOf('Main bath')).toHaveAccessibleName(/^Main bath, 5 rolls, OK,/);
+  await openTab('List');
+  expect(screen.getByText('All stocked.')).toBeOnTheScreen();
 });
 
 test('check 4: −1 in an empty room says “Already empty” and stores no event', async () => {

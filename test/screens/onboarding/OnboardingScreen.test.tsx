@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {fakeServices} from '../../fakes/services';
 import {renderApp, restartApp} from '../../support/renderApp';
 import {cardOf} from '../../support/rooms';
 import {fill, tap} from '../../support/user';
@@ -24,9 +25,11 @@ test('calls the first household “My home”', async () => {
 });
 
 test('says why it wants notifications, and asks only on “Get started”', async () => {
-  const {services} = await renderApp();
+  const services = fakeServices();
   const ask = jest.spyOn(services.reminders, 'requestPermission');
+  await renderApp({services});
   expect(screen.getByText(/remind you when a room is low/)).toBeOnTheScreen();
+  expect(ask).not.toHaveBeenCalled();
 
   await getStarted();
 
