@@ -2,10 +2,11 @@ import type {Household, RoomLog, Tally} from '../types/household';
 import type {Day, Room} from '../types/records';
 import {sum} from '../utils/lists';
 import {memoize} from '../utils/memoize';
-import {awayDaysOf, homeDaysBetween} from './away';
+import {awayDaysOf} from './away';
 import type {AwayDays} from './away';
-import {dayNumberAt, toDayNumber} from './days';
+import {toDayNumber} from './days';
 import type {DayNumber} from './days';
+import {estimateOf} from './estimate';
 import {predict, runOutOf} from './prediction';
 import type {Prediction, RunOut} from './prediction';
 import {logOf, tallyOf} from './roomLog';
@@ -64,7 +65,7 @@ export const roomOutlookOf = memoize(
     const tally = tallyOf(log);
     const prediction = predict(log, today, away);
     const {dailyRate, untappedRate} = prediction;
-    const estimate = estimateOf(tally, untappedRate, today, away);
+    const estimate = estimateOf(log, untappedRate, today, away);
     const rollsLeft = Math.round(estimate);
     const state = stockState(rollsLeft, room.threshold);
     return {
@@ -82,19 +83,6 @@ export const roomOutlookOf = memoize(
     };
   },
 );
-
-function estimateOf(
-  {count, lastChecked}: Tally,
-  untappedRate: number,
-  today: DayNumber,
-  away: AwayDays,
-): number {
-  if (untappedRate === 0 || !lastChecked) {
-    return count;
-  }
-  const silentDays = homeDaysBetween(dayNumberAt(lastChecked.at), today, away);
-  return Math.max(0, count - untappedRate * silentDays.length);
-}
 
 function firstLowDay(
   rollsAboveThreshold: number,

@@ -25,6 +25,14 @@ export function eventsOf(log: RoomLog): UsageEvent[] {
   return log.flatMap(page => page.events);
 }
 
+/** The latest count or correction, and the events after it. */
+export function eventsFromLastCheck(log: RoomLog): UsageEvent[] {
+  const isCheck = (event: UsageEvent): boolean => event.counted !== undefined;
+  const page = lastPageWhere(log, ({events}) => events.some(isCheck));
+  const events = eventsOf(log.slice(page));
+  return events.slice(events.map(isCheck).lastIndexOf(true));
+}
+
 export function highestOrder(log: RoomLog): number {
   const index = lastPageWhere(log, page => page.events.length > 0);
   return log[index]?.events.at(-1)?.order ?? 0;

@@ -1,5 +1,5 @@
 import {addRoom, editRoom} from '../../src/store/roomActions';
-import {countRolls, logUse} from '../../src/store/stockActions';
+import {countRolls, logRestock, logUse} from '../../src/store/stockActions';
 import {logDaily, openHome, outlookIn, passDays} from '../support/store';
 
 /** Counted 19 on 10 March and 12 on 24 March, with no tap in between. */
@@ -109,4 +109,14 @@ test('the rate is the tapped rate plus the untapped rate', async () => {
   countRolls(app, {roomId, found: 8, left: 8});
 
   expect(outlookIn(app, roomId).prediction.dailyRate).toBe(1.5);
+});
+
+test('restocks show in full long after the estimate reached zero', async () => {
+  const {app, roomId, outlook} = await countedTwice();
+  passDays(app, 50);
+
+  logRestock(app, roomId, 8);
+  logRestock(app, roomId, 4);
+
+  expect(outlook().rollsLeft).toBe(12);
 });
