@@ -1,6 +1,6 @@
 import {ListItem} from '@rneui/themed';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {fonts, sizes, type ColorName} from '../context/theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -34,12 +34,14 @@ export function ListRow({
   onPress,
   accessory,
 }: Props): ReactNode {
+  // The value drops to its own line rather than take more than this leaves it.
+  const titleShare = Math.min(50 * useWindowDimensions().fontScale, 100);
   const hasChevron = onPress && !accessory && !isDestructive;
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'out' : iconColor} />}
       <Row style={styles.texts}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, {flexBasis: `${titleShare}%`}]}>
           <AppText
             variant="heading"
             color={isDestructive ? 'out' : 'text'}
@@ -87,8 +89,7 @@ const styles = StyleSheet.create({
     paddingVertical: sizes.gap,
   },
   texts: {flex: 1, rowGap: 0},
-  // The value drops to its own line rather than take more than this leaves it.
-  titles: {flexGrow: 1, flexBasis: '50%'},
+  titles: {flexGrow: 1},
   title: {fontFamily: fonts.regular},
   value: {flexShrink: 1},
   accessory: {maxWidth: '50%', marginStart: sizes.gap},
