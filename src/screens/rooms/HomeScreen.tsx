@@ -18,6 +18,7 @@ import {StockTools} from './StockTools';
 /** Only the cards and the summary read the counts, so a tap leaves the list itself alone. */
 export function HomeScreen({navigation}: TabProps<'Home'>): ReactNode {
   const padding = usePagePadding({hasAddButton: true});
+  const householdId = useHousehold(household => household.id);
   const rooms = useHousehold(household => activeRooms(household.rooms));
   const isBehind = useAppState(isCatchingUp);
   const openNewRoom = (): void => navigation.navigate('RoomForm');
@@ -25,6 +26,7 @@ export function HomeScreen({navigation}: TabProps<'Home'>): ReactNode {
   return (
     <>
       <FlatList
+        key={householdId}
         data={rooms}
         renderItem={renderCard}
         initialNumToRender={6}
