@@ -28,9 +28,10 @@ export function inviteAsText({serverId, code, epoch, key}: Invite): string {
   return `spareroll-invite:${VERSION}:${fields}:${checksumOf(fields)}`;
 }
 
-/** Finds the invite in scanned or pasted text, even if it was wrapped. */
+/** Finds the invite in scanned or pasted text. */
 export function readInvite(text: string): Invite {
-  const unwrapped = text.replace(/\s/g, '');
+  // Mail and messengers add line breaks, quote marks and invisible characters.
+  const unwrapped = text.replace(/[^\w:=-]/g, '');
   const start = START.exec(unwrapped);
   if (!start) {
     throw new RuleError('This is not a Spareroll invite.');

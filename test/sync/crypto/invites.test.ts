@@ -20,6 +20,8 @@ test.each([
   ['as it was made', text],
   ['inside a message', `Join us!\n\n${text}\nSee you soon`],
   ['wrapped over lines', text.replace(/.{40}/g, '$&\r\n')],
+  ['quoted in a reply', text.replace(/.{40}/g, '$&\n> ')],
+  ['with zero-width spaces', text.replace(/.{40}/g, '$&\u200b')],
   ['with a capital from the keyboard', text.replace('s', 'S')],
 ])('an invite is read %s', (_how, pasted) => {
   expect(readInvite(pasted)).toEqual(invite);
