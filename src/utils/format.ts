@@ -13,7 +13,7 @@ export interface Format {
   price(amount: Money, currency: string): string;
   /** "$20" or "$0.50": no decimals on a whole amount. */
   shortPrice(amount: Money, currency: string): string;
-  /** "$0.633": one more decimal where needed, as rolls differ by less than a cent. */
+  /** "$0.63", or "$0.063" for a price too small to compare in cents. */
   unitPrice(amount: Money, currency: string): string;
   /** "Jan 17" */
   shortDay(day: Day): string;
@@ -72,7 +72,10 @@ export const formatFor = memoize((locale: DeviceLocale): Format => {
             minimumFractionDigits: 0,
           }).format(amount / MONEY_SCALE)
         : priceText(amount, currency, 1),
-    unitPrice: (amount, currency) => priceText(amount, currency, 1),
+    unitPrice: (amount, currency) => {
+      const cents = (amount / MONEY_SCALE) * 10 ** decimalsOf(currency);
+      return priceText(amount, currency, cents < 10 ? 1 : 0);
+    },
     shortDay,
     day: (day, today) =>
       day.slice(0, 4) === today.slice(0, 4)

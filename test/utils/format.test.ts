@@ -9,8 +9,12 @@ test('a price is written as the locale writes it', () => {
   expect(german.price(1_234_500, 'EUR')).toBe('1.234,50\u00A0€');
 });
 
-test('a unit price shows a third decimal where it has one', () => {
-  expect(american.unitPrice(633, 'USD')).toBe('$0.633');
+test('a unit price under ten cents shows a third decimal', () => {
+  expect(american.unitPrice(63, 'USD')).toBe('$0.063');
+});
+
+test('a unit price is rounded to cents', () => {
+  expect(american.unitPrice(633, 'USD')).toBe('$0.63');
 });
 
 test('a short price drops the decimals of a whole amount only', () => {

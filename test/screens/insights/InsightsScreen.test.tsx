@@ -189,7 +189,7 @@ describe('spending', () => {
 
     await choose('Per 100 sheets');
 
-    expect(screen.getByLabelText('Budget, $0.333')).toBeVisible();
+    expect(screen.getByLabelText('Budget, $0.33')).toBeVisible();
   });
 
   test('bulk is compared with small packs', async () => {

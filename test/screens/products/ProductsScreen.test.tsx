@@ -16,7 +16,7 @@ test('an added product appears in the catalogue', async () => {
   await fillInVelvet();
   await tap('Save');
   expect(screen.getByRole('button', {name: /^Velvet/})).toHaveAccessibleName(
-    'Velvet · $4.99 · 8 rolls of 180 sheets · 3-ply · $0.624 a roll · $0.347 per 100 sheets',
+    'Velvet · $4.99 · 8 rolls of 180 sheets · 3-ply · $0.62 a roll · $0.35 per 100 sheets',
   );
 });
 

@@ -25,7 +25,7 @@ async function openPurchases(furnish?: (app: AppStore) => unknown) {
 test('a purchase shows its unit prices and its bulk mark', async () => {
   await openPurchases(buyTwoSixPacks);
   expect(screen.getByRole('button', {name: /^Cloudsoft/})).toHaveAccessibleName(
-    'Cloudsoft Quilted · $9.00 · Wed, Mar 10 · FreshWay · 2 packs of 6 for Main bath · $0.75 a roll · $0.375 per 100 sheets · Bulk',
+    'Cloudsoft Quilted · $9.00 · Wed, Mar 10 · FreshWay · 2 packs of 6 for Main bath · $0.75 a roll · $0.38 per 100 sheets · Bulk',
   );
 });
 

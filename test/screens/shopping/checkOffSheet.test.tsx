@@ -69,7 +69,7 @@ describe('the price', () => {
   test('is shown for a roll and for 100 sheets', async () => {
     await openSheet(addBathWithProduct);
     expect(
-      screen.getByText('$0.75 a roll · $0.375 per 100 sheets'),
+      screen.getByText('$0.75 a roll · $0.38 per 100 sheets'),
     ).toBeOnTheScreen();
   });
 

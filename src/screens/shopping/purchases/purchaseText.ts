@@ -19,7 +19,7 @@ export function factsText(...facts: (string | false | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
 
-/** "$0.75 a roll · $0.375 per 100 sheets" */
+/** "$0.75 a roll · $0.38 per 100 sheets" */
 export function unitPricesText(
   {perRoll, per100Sheets}: UnitPrices,
   currency: string,
