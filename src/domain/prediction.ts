@@ -38,12 +38,17 @@ export function predict(
   away: AwayDays,
 ): Prediction {
   const tapped = tappedSample(log, today, away);
-  const untappedRate = weightedRate(untappedSample(log, today, away));
+  const untapped = untappedSample(log, today, away);
+  const tappedRate = weightedRate(tapped);
+  const untappedRate = weightedRate(untapped);
+  // Where nobody taps, the days since the last count have shown nothing.
+  const isOnlyCounted = tappedRate === 0 && untappedRate > 0;
+  const sampleDays = isOnlyCounted ? untapped.length : tapped.length;
   return {
-    dailyRate: weightedRate(tapped) + untappedRate,
+    dailyRate: tappedRate + untappedRate,
     untappedRate,
-    sampleDays: tapped.length,
-    confidence: confidenceAfter(tapped.length),
+    sampleDays,
+    confidence: confidenceAfter(sampleDays),
   };
 }
 
@@ -83,11 +88,11 @@ function untappedSample(
     return [];
   }
   const countDay = Math.min(dayNumberAt(lastCountAt), today);
-  const range = windowEnding(countDay, log, away);
+  const {first, last} = windowEnding(countDay, log, away);
+  // A count on the opening day mends a guess, and spans no day to make a rate of.
+  const range = {first: Math.max(first, dayNumberAt(firstEventAt) + 1), last};
   const rolls = untappedByDay(log, range, away);
-  // Missing rolls are spread from the day after the opening count.
-  const openingDay = dayNumberAt(firstEventAt);
-  return sampleOf(rolls, range, day => day === openingDay || away.has(day));
+  return sampleOf(rolls, range, day => away.has(day));
 }
 
 /** Reaches back over days away, but never to before the room's first event. */

@@ -120,3 +120,24 @@ test('restocks show in full long after the estimate reached zero', async () => {
 
   expect(outlook().rollsLeft).toBe(12);
 });
+
+test('a count on the day that the room was added sets no rate', async () => {
+  const app = await openHome();
+  const roomId = addRoom(app, {name: 'Bath', rolls: 8, threshold: 2});
+  countRolls(app, {roomId, found: 5, left: 5});
+
+  passDays(app, 2);
+
+  expect(outlookIn(app, roomId).rollsLeft).toBe(5);
+});
+
+test('silent days after a count do not raise the confidence', async () => {
+  const {app, outlook} = await countedTwice();
+
+  passDays(app, 30);
+
+  expect(outlook().prediction).toMatchObject({
+    sampleDays: 14,
+    confidence: 'medium',
+  });
+});
