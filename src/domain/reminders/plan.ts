@@ -30,12 +30,18 @@ export function planReminders(
   const {pending, told}: ReminderPlan = {pending: [], told: {}};
 
   for (const household of households) {
+    // Archived rooms too, or one that is brought back would repeat itself.
+    for (const roomId of household.rooms.keys()) {
+      const key = keyOf({householdId: household.id, roomId});
+      if (key in toldSoFar) {
+        told[key] = toldSoFar[key];
+      }
+    }
     for (const room of outlookOf(household, dayAt(now)).rooms) {
       const key = keyOf({householdId: household.id, roomId: room.room.id});
-      if (key in toldSoFar) {
+      if (key in told && room.state === 'ok') {
         // Once a room is ok, turning low is news again.
-        const saysLow = toldSoFar[key].saysLow && room.state !== 'ok';
-        told[key] = {...toldSoFar[key], saysLow};
+        told[key] = {...told[key], saysLow: false};
       }
       pending.push(...remindersFor(room, household, told[key], situation));
     }

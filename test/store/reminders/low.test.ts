@@ -84,6 +84,17 @@ test('the limit of one a day survives a restart', async () => {
   expect(await pendingIn(restarted)).toMatchObject([{at: '2027-03-11 08:00'}]);
 });
 
+test('archiving a room and bringing it back does not repeat its reminder', async () => {
+  const {app, bath} = await turnLow();
+  await returnAt(app, '2027-03-11T15:00');
+  editRoom(app, bath, {archived: true});
+  await backgroundWork();
+
+  editRoom(app, bath, {archived: false});
+
+  expect(await pendingIn(app)).toEqual([]);
+});
+
 test('a reminder that showed while the app was closed is not repeated', async () => {
   const {app} = await turnLow();
   app.services.clock.advance({days: 2});
