@@ -17,9 +17,12 @@ export interface MonthSpend extends DayRange {
 }
 
 export interface Spending extends Totals {
+  /** Those of the whole `months`. */
   purchases: Purchase[];
   /** Oldest first, and none from before the home's first purchase. */
   months: MonthSpend[];
+  /** Those of the period alone, on which brands and pack sizes are compared. */
+  periodPurchases: Purchase[];
   /** Cheapest first. */
   brands: BrandTotals[];
   bulk: Totals;
@@ -34,7 +37,7 @@ export interface BrandSaving {
 }
 
 /**
- * Covers the whole of each calendar month that the period touches, so that a
+ * Totals the whole of each calendar month that the period touches, so that a
  * month's total is the same in every period. Gives nothing without a price.
  */
 export function spendingOf(
@@ -54,7 +57,8 @@ export function spendingOf(
   if (totals.spent === 0) {
     return undefined;
   }
-  const bySize = groupBy(purchases, purchase =>
+  const periodPurchases = purchases.filter(({at}) => dayNumberAt(at) >= first);
+  const bySize = groupBy(periodPurchases, purchase =>
     isBulk(purchase) ? 'bulk' : 'small',
   );
   return {
@@ -64,7 +68,8 @@ export function spendingOf(
       ...month,
       spent: totalsOf(made).spent,
     })),
-    brands: totalsByBrand(purchases),
+    periodPurchases,
+    brands: totalsByBrand(periodPurchases),
     bulk: totalsOf(bySize.get('bulk') ?? []),
     small: totalsOf(bySize.get('small') ?? []),
   };
@@ -72,11 +77,11 @@ export function spendingOf(
 
 /** What the same number of sheets would cost less if all were the cheapest brand. */
 export function cheapestBrandSaving(
-  {brands, purchases}: Spending,
+  {brands, periodPurchases}: Spending,
   rollsPerDay: number,
 ): BrandSaving | undefined {
   const compared = totalsOf(
-    purchases.filter(
+    periodPurchases.filter(
       ({pricePaid, sheetsPerRoll}) =>
         pricePaid !== undefined && sheetsPerRoll !== undefined,
     ),

@@ -56,6 +56,14 @@ test('a month that the period only touches still has its whole total', async () 
   });
 });
 
+test('brands are compared on the period alone, not on its whole months', async () => {
+  const app = await openHome();
+  addPastPurchase(app, '2027-02-13T10:00', LONG_ROLLS);
+  addPastPurchase(app, '2027-02-14T10:00', SHORT_ROLLS);
+
+  expect(spendingIn(app, FOUR_WEEKS).brands).toMatchObject([{brand: 'Budget'}]);
+});
+
 test('purchases from before the period make no spending', async () => {
   const app = await openHome();
   addPastPurchase(app, '2027-01-20T10:00', {pricePaid: 9000});
