@@ -5,6 +5,7 @@ import {awayDaysOf} from '../away';
 import type {AwayDays} from '../away';
 import {dayNumberAt} from '../days';
 import type {DayNumber} from '../days';
+import {roomOutlookOf} from '../outlook';
 import {logOf, tallyOf} from '../roomLog';
 import {usedByDay} from '../usage';
 import type {DayRange} from '../usage';
@@ -50,6 +51,29 @@ export function homeDaysOf(
     .filter(
       ({day, rolls}) => rolls > 0 || (day < range.last && !away.has(day)),
     );
+}
+
+/**
+ * Adds what the rooms' next counts will likely find missing. An average would
+ * otherwise take each day since the last count for a day of no use.
+ */
+export function withUncountedUse(
+  days: DayOfUse[],
+  household: Household,
+  rooms: Room[],
+  today: DayNumber,
+): DayOfUse[] {
+  const away = awayDaysOf(household.trips);
+  const counted = rooms
+    .filter(room => !room.archived)
+    .map(room => roomOutlookOf(room, logOf(household, room.id), today, away))
+    .flatMap(({tally: {lastCountAt}, prediction: {untappedRate}}) =>
+      lastCountAt ? [{countDay: dayNumberAt(lastCountAt), untappedRate}] : [],
+    );
+  return days.map(({day, rolls}) => {
+    const uncounted = counted.filter(({countDay}) => countDay < day);
+    return {day, rolls: rolls + sum(uncounted.map(room => room.untappedRate))};
+  });
 }
 
 export function averageOf(days: DayOfUse[]): number {

@@ -10,6 +10,7 @@ import {
   dailyUseOf,
   homeDaysOf,
   openingDayOf,
+  withUncountedUse,
 } from './dailyUse';
 import type {DayOfUse} from './dailyUse';
 import {spansOf} from './periods';
@@ -36,16 +37,19 @@ export function usageChangeOf(
     firstWeekday,
   );
   const range = {first: spans[0].first, last: toDayNumber(today)};
+  const rooms = activeRooms(household.rooms).filter(
+    room => openingDayOf(household, room) <= range.first,
+  );
   const rollsByDay = addUp(
-    activeRooms(household.rooms)
-      .filter(room => openingDayOf(household, room) <= range.first)
-      .map(room => dailyUseOf(household, room, range)),
+    rooms.map(room => dailyUseOf(household, room, range)),
   );
   const days = homeDaysOf(rollsByDay, range, awayDaysOf(household.trips));
   const before = days.filter(({day}) => day < spans[period.count].first);
   const present = days.slice(before.length);
+  const rateOf = (part: DayOfUse[]): number =>
+    averageOf(withUncountedUse(part, household, rooms, range.last));
   return isWellLogged(before) && isWellLogged(present)
-    ? averageOf(present) / averageOf(before) - 1
+    ? rateOf(present) / rateOf(before) - 1
     : undefined;
 }
 

@@ -13,6 +13,7 @@ import {
   dailyUseOf,
   homeDaysOf,
   openingDayOf,
+  withUncountedUse,
 } from './dailyUse';
 import {spansOf} from './periods';
 import type {Period} from './periods';
@@ -74,11 +75,13 @@ export function usageTrendOf(
   );
   const since = Math.max(range.first, openingDay);
   const spans = allSpans.filter(span => span.last >= since);
-  const homeDays = homeDaysOf(
+  const loggedDays = homeDaysOf(
     totalByDay,
     range,
     awayDaysOf(household.trips),
   ).filter(({day}) => day >= since);
+  const rooms = used.map(({room}) => room);
+  const homeDays = withUncountedUse(loggedDays, household, rooms, range.last);
   const [thisWeek] = spansOf({count: 1, unit: 'week'}, today, firstWeekday);
   return {
     since,

@@ -1,8 +1,9 @@
 import {FOUR_WEEKS} from '../../../src/domain/insights/periods';
 import {usageChangeOf} from '../../../src/domain/insights/usageChange';
 import {addPlan} from '../../../src/store/planActions';
+import {countRolls} from '../../../src/store/stockActions';
 import {addUsedRoom, daily} from '../../support/history';
-import {homeIn, openHome} from '../../support/store';
+import {homeIn, openHome, passDays} from '../../support/store';
 
 // This period is the 25 days from 14 February. The one before has 28.
 const changeIn = app => usageChangeOf(homeIn(app), FOUR_WEEKS, '2027-03-10', 0);
@@ -65,4 +66,13 @@ test('a home that uses one roll a week is still compared', async () => {
   addUsedRoom(app, Array(8).fill(week).flat().slice(0, 53));
 
   expect(changeIn(app)).toBeCloseTo(0.17);
+});
+
+test('the days since the last count do not look like a fall', async () => {
+  const app = await openHome();
+  passDays(app, -5);
+  const roomId = addUsedRoom(app, daily(0, 57), {rolls: 40});
+  countRolls(app, {roomId, found: 12, left: 12});
+
+  expect(changeIn(app)).toBe(0);
 });

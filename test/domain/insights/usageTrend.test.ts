@@ -112,6 +112,16 @@ describe('the average', () => {
     expect(trendIn(app).rollsPerDay).toBe(2);
   });
 
+  test('is not lowered by the days since the last count', async () => {
+    const app = await openHome();
+    const roomId = addUsedRoom(app, daily(0, 29), {rolls: 26});
+    countRolls(app, {roomId, found: 12, left: 12});
+
+    passDays(app, 10);
+
+    expect(trendIn(app).rollsPerDay).toBe(0.5);
+  });
+
   test('is also given for each day of the week', async () => {
     const app = await openHome();
     const fromThursday = [1, 1, 3, 2, 1, 1, 1];
