@@ -1,8 +1,10 @@
 import {z} from 'zod';
 import {FORMAT_VERSION} from '../types/change';
+import type {Household} from '../types/household';
 import {recordSchema, usageEventSchema} from '../types/records';
 import type {HouseholdRecord, UsageEvent} from '../types/records';
 import {parseJson} from '../utils/json';
+import {contentsOf} from './contents';
 import type {Contents} from './contents';
 import {detailsOf, emptyHousehold} from './household';
 import {mergeRecords} from './merge';
@@ -15,6 +17,8 @@ const NOT_A_BACKUP =
   'This file is not a Spareroll backup. Choose the .json file that “Back up this home” made.';
 const CUT_SHORT =
   'This backup is cut short, or an edit broke it. Send or download the original again.';
+const ROOM_MISSING =
+  'This backup is damaged: it holds history for a room that is missing from it. Try another copy of it.';
 const EMPTY = 'This file is empty. Send or download the backup again.';
 const TOO_NEW =
   'A newer version of Spareroll made this backup. Update the app, then try again.';
@@ -43,6 +47,15 @@ const fileSchema = z.object({
 });
 const compiledEventSchema = z.compile(usageEventSchema);
 const compiledRecordSchema = z.compile(recordSchema);
+
+/** Without the events of an unreadable room, which would have the file refused. */
+export function backupEntriesOf(household: Household): BackupEntry[] {
+  const logs = new Map(
+    [...household.logs].filter(([roomId]) => household.rooms.has(roomId)),
+  );
+  const {records, events} = contentsOf({...household, logs});
+  return [...records, ...events];
+}
 
 export function backupLines(entries: BackupEntry[]): string {
   return entries.map(entry => JSON.stringify(entry)).join(',\n');
@@ -91,6 +104,14 @@ export function readBackupEntries(entries: unknown[]): Contents {
     }
   }
   return contents;
+}
+
+export function checkNoRoomIsMissing({records, events}: Contents): void {
+  const rooms = records.filter(record => record.type === 'room');
+  const roomIds = new Set(rooms.map(room => room.id));
+  if (events.some(event => !roomIds.has(event.roomId))) {
+    throw new RuleError(ROOM_MISSING);
+  }
 }
 
 export function summaryOf({contents}: Backup): BackupSummary {

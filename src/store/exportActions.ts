@@ -1,5 +1,9 @@
-import {backupLines, backupText, checkBackupSize} from '../domain/backup';
-import {contentsOf} from '../domain/contents';
+import {
+  backupEntriesOf,
+  backupLines,
+  backupText,
+  checkBackupSize,
+} from '../domain/backup';
 import {
   productsSheet,
   purchasesSheet,
@@ -48,8 +52,7 @@ export async function exportBackup(
   const {clock, shareSheet} = app.services;
   const savedAt = clock.now();
   const household = activeHousehold(app.getState());
-  const {records, events} = contentsOf(household);
-  const entries = [...records, ...events];
+  const entries = backupEntriesOf(household);
   const blocks = await mapSlices(entries, backupLines, onProgress);
   const text = backupText(savedAt, blocks);
   checkBackupSize(text.length);

@@ -1,5 +1,6 @@
 import {
   checkBackupSize,
+  checkNoRoomIsMissing,
   openBackupText,
   readBackupEntries,
 } from '../domain/backup';
@@ -34,7 +35,9 @@ export async function readBackup(
   const parts = await mapSlices(entries, readBackupEntries, onProgress);
   const records = parts.flatMap(part => part.records);
   const events = parts.flatMap(part => part.events);
-  return {savedAt, contents: {records, events}};
+  const contents = {records, events};
+  checkNoRoomIsMissing(contents);
+  return {savedAt, contents};
 }
 
 /** Adds the backup as a household of its own, so nothing is overwritten. */

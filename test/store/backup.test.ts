@@ -1,10 +1,13 @@
 import {sampleHousehold} from '../../dev/sample/sampleHousehold';
 import {simulateHousehold} from '../../dev/sample/simulateHousehold';
+import {summaryOf} from '../../src/domain/backup';
 import {totalsOf} from '../../src/domain/prices';
 import {deleteAllData} from '../../src/store/deleteAll';
 import {exportBackup} from '../../src/store/exportActions';
 import {importHousehold} from '../../src/store/householdActions';
 import {readBackup, restoreBackup} from '../../src/store/restoreActions';
+import {addRoom} from '../../src/store/roomActions';
+import {recordPrefix} from '../../src/store/saving/keys';
 import {activeOutlook} from '../../src/store/selectors';
 import type {ShareOutcome} from '../../src/types/services';
 import {homeIn, openHome, openStore, restart} from '../support/store';
@@ -30,6 +33,17 @@ test('backup, delete all and restore give the same counts, predictions and spend
   const after = figuresOf(await restart(app));
   expect(after.outlook.rooms.map(room => room.rollsLeft)).toEqual([11, 7, 2]);
   expect(after).toEqual(before);
+});
+
+test('a home with an unreadable room still makes a backup that restores', async () => {
+  const app = await openHome();
+  const roomId = addRoom(app, {name: 'Bath', rolls: 8, threshold: 4});
+  app.writes.save({[recordPrefix(homeIn(app).id) + roomId]: 'damaged'});
+
+  await exportBackup(await restart(app));
+
+  const [file] = app.services.shareSheet.files;
+  expect(summaryOf(await readBackup(file.text)).homeName).toBe('My home');
 });
 
 test('a long history reports its progress in steps', async () => {

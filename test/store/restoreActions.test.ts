@@ -86,6 +86,11 @@ test.each([
     SAMPLE_BACKUP.replace('"delta":-1', '"delta":null'),
     'a value for “delta” is missing or wrong',
   ],
+  [
+    'history without its room',
+    SAMPLE_BACKUP.replace('"id":"bath"', '"id":"other"'),
+    'history for a room that is missing',
+  ],
 ])('%s is refused with its cause', async (_, text, cause) => {
   await expect(readBackup(text)).rejects.toThrow(cause);
 });
