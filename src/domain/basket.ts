@@ -60,28 +60,38 @@ export function roomsOf(items: readonly ListItem[]): RoomOutlook[] {
 
 /**
  * The rolls that each room gets, by room id. Items of several rooms are topped
- * up first, the emptiest room before the others. The rest goes to `roomId`.
+ * up first, the emptiest room before the others. The rest goes to `roomId` and,
+ * once that is full, to those of the rooms that still have space.
  */
 export function shareOut(
   rolls: number,
   items: readonly ListItem[],
   roomId: string,
+  outlook: Outlook,
 ): Map<string, number> {
   const shares = new Map<string, number>();
   let rest = rolls;
-  const give = (id: string, wanted: number): void => {
-    const given = Math.min(wanted, rest);
-    if (given > 0) {
-      shares.set(id, (shares.get(id) ?? 0) + given);
-      rest -= given;
+  const giveUpTo = (id: string, most: number): void => {
+    const share = shares.get(id) ?? 0;
+    const added = Math.min(most - share, rest);
+    if (added > 0) {
+      shares.set(id, share + added);
+      rest -= added;
     }
   };
 
   const rooms = roomsOf(items).sort((a, b) => a.rollsLeft - b.rollsLeft);
   if (rooms.length > 1) {
-    rooms.forEach(stock => give(stock.room.id, topUpOf(stock, items)));
+    const chosen = outlook.rooms.filter(({room}) => room.id === roomId);
+    for (const stock of rooms) {
+      giveUpTo(stock.room.id, topUpOf(stock, items));
+    }
+    for (const stock of [...chosen, ...rooms]) {
+      giveUpTo(stock.room.id, spaceIn(stock));
+    }
   }
-  give(roomId, rest);
+  // Rolls that fit nowhere were bought all the same.
+  giveUpTo(roomId, Infinity);
   return shares;
 }
 

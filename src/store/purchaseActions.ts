@@ -3,6 +3,7 @@ import {roomsOf, shareOut} from '../domain/basket';
 import {dayAt} from '../domain/days';
 import {closedRecordOf} from '../domain/listItems';
 import type {ListItem} from '../domain/listItems';
+import {outlookOf} from '../domain/outlook';
 import {productById} from '../domain/products';
 import {isAlreadyCounted, purchaseTime} from '../domain/purchases';
 import type {NewPurchase} from '../domain/purchases';
@@ -28,11 +29,13 @@ export function addPurchase(
 ): {purchase: Unstamped<Purchase>; undo: Undo} {
   const household = activeHousehold(app.getState());
   const now = app.services.clock.now();
-  const {roomId, packs, pricePaid, store, day = dayAt(now)} = entry;
+  const today = dayAt(now);
+  const {roomId, packs, pricePaid, store, day = today} = entry;
   const rollsTotal = packs * entry.rollsPerPack;
   const at = purchaseTime(day, now);
-  const shares = shareOut(rollsTotal, items, roomId);
-  const events = isAlreadyCounted(household, roomId, day, dayAt(now))
+  const outlook = outlookOf(household, today);
+  const shares = shareOut(rollsTotal, items, roomId, outlook);
+  const events = isAlreadyCounted(household, roomId, day, today)
     ? []
     : restockEvents(household, shares, at);
   const bought = settledItems(items, shares).map(item =>

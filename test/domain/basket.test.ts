@@ -1,6 +1,7 @@
 import {oneTapPurchase} from '../../src/domain/basket';
 import {addItem} from '../../src/store/listActions';
 import {addPurchase} from '../../src/store/purchaseActions';
+import {editRoom} from '../../src/store/roomActions';
 import {
   addCloset,
   addLowBath,
@@ -111,6 +112,13 @@ describe('three rooms short by 4, 5 and 6 that use a pack of 30', () => {
     expect(counts()).toEqual([8, 23, 8]);
   });
 
+  test('take what storage has no space for, emptiest first', () => {
+    rooms.push(addCloset(app, 0));
+    editRoom(app, rooms[3], {capacity: 10});
+    tickFirstBasket(app);
+    expect(counts()).toEqual([8, 8, 13, 10]);
+  });
+
   describe('with too few rolls bought', () => {
     beforeEach(() => {
       const pack = {roomId: rooms[0], packs: 1, rollsPerPack: 9};
@@ -146,6 +154,24 @@ describe('three rooms short by 4, 5 and 6 that use a pack of 30', () => {
       undo();
       expect(counts()).toEqual([4, 3, 2, 0]);
     });
+  });
+});
+
+describe('two rooms with capacity 8 and 2 rolls', () => {
+  function countsAfterBuying(rollsPerPack: number) {
+    const rooms = ['Main bath', 'Guest'].map(name =>
+      addLowBath(app, {name, threshold: 2, capacity: 8}),
+    );
+    addPurchase(app, {roomId: rooms[0], packs: 1, rollsPerPack}, itemsIn(app));
+    return rooms.map(room => rollsIn(app, room));
+  }
+
+  test('share a pack of 12 so that neither is overfilled', () => {
+    expect(countsAfterBuying(12)).toEqual([8, 8]);
+  });
+
+  test('leave the rolls that fit nowhere in the chosen room', () => {
+    expect(countsAfterBuying(16)).toEqual([12, 8]);
   });
 });
 

@@ -42,9 +42,11 @@ function outcomeText(
   if (isAlreadyCounted(household, typed.roomId, typed.day, today)) {
     return 'This room has been counted since, so the purchase adds to your spend but adds no rolls.';
   }
-  const shares = shareOut(size.packs * size.rollsPerPack, items, typed.roomId);
-  return outlookOf(household, today)
-    .rooms.flatMap(stock => {
+  const outlook = outlookOf(household, today);
+  const bought = size.packs * size.rollsPerPack;
+  const shares = shareOut(bought, items, typed.roomId, outlook);
+  return outlook.rooms
+    .flatMap(stock => {
       const rolls = shares.get(stock.room.id);
       return rolls ? shareText(stock, rolls) : [];
     })
