@@ -8,6 +8,7 @@ import {createFirebaseCloud} from './cloud';
 
 /** Apart from the app's data, as leaving needs it after "Delete all data". */
 const ACCOUNT_STORAGE = 'spareroll-account';
+const FUNCTIONS_REGION = 'us-central1';
 
 export function connectFromPhone(settings: FirebaseOptions): Cloud {
   const app = initializeApp(settings, {automaticDataCollectionEnabled: false});
@@ -17,6 +18,14 @@ export function connectFromPhone(settings: FirebaseOptions): Cloud {
       persistence: getReactNativePersistence(storage),
     }),
     firestore: getFirestore(app),
-    functions: getFunctions(app),
+    functions: getFunctions(app, functionsAddress(settings)),
   });
+}
+
+/**
+ * The SDK tells a region from an address by whether `new URL` throws. On a phone
+ * it never does, so with only a region every call would go to an empty host.
+ */
+function functionsAddress({projectId}: FirebaseOptions): string {
+  return `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`;
 }
