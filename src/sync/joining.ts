@@ -61,9 +61,13 @@ export async function resumeJoin(
   await forgetJoin(engine, intent.serverId);
 }
 
-function requireNotIn(engine: SyncEngine, serverId: string): void {
+function isIn(engine: SyncEngine, serverId: string): boolean {
   const shared = engine.withServerId(serverId);
-  if (shared && !isShutOut(shared.link)) {
+  return shared !== undefined && !isShutOut(shared.link);
+}
+
+function requireNotIn(engine: SyncEngine, serverId: string): void {
+  if (isIn(engine, serverId)) {
     throw new RuleError('You are already a member of this household.');
   }
   if (engine.joiningIds.has(serverId) || engine.errands.has(serverId)) {
@@ -105,7 +109,7 @@ async function redeem(
 async function forgetJoin(engine: SyncEngine, serverId: string): Promise<void> {
   const {writes, services} = engine.host;
   try {
-    if (!engine.withServerId(serverId)) {
+    if (!isIn(engine, serverId)) {
       await eraseKeyring(services.keychain, serverId);
     }
     await writes.remove([sharingKey(serverId, 'join')]);

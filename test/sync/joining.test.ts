@@ -145,3 +145,16 @@ describe('joining', () => {
     expect(ben.device.keychain.secrets.size).toBe(0);
   });
 });
+
+test('a phone that lost its keys takes none from an invite that is refused', async () => {
+  const {ann, ben} = await annAndBen();
+  ben.device.keychain.secrets.clear();
+  await ben.restart();
+  await ben.reaches('needsInvite');
+  const invite = await ann.invite();
+  ben.cloud.server.expireInvites();
+
+  await Promise.allSettled([ben.join(invite)]);
+
+  expect(ben.device.keychain.secrets.size).toBe(0);
+});

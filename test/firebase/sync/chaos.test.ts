@@ -33,6 +33,11 @@ test.each([1, 2, 3])(
       rolls += 3;
     }
 
+    function catchUp(phone: Phone) {
+      phone.setOnline(true);
+      return phone.reaches('synced');
+    }
+
     async function repeatParcel(phone: Phone, step: number) {
       const [path, parcel] = pick(
         Object.entries(await changesOf(phone.sharing.serverId)),
@@ -45,6 +50,8 @@ test.each([1, 2, 3])(
       useRoll,
       useRoll,
       restock,
+      catchUp,
+      catchUp,
       repeatParcel,
       phone => logUse(phone.app, bath)(),
       (phone, step) => editRoom(phone.app, bath, {name: `Bath ${step}`}),
@@ -52,7 +59,6 @@ test.each([1, 2, 3])(
       phone => phone.restart(),
       phone => retrySync(phone.app, phone.home.id),
       phone => phone.device.clock.advance({days: pick([-400, -1, 1, 400])}),
-      phone => phone.device.network.isOnline && phone.reaches('synced'),
     ];
     for (let step = 0; step < STEPS; step++) {
       await pick(happenings)(pick([ann, ben, cat]), step);

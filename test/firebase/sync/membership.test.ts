@@ -3,7 +3,7 @@ import {handOver} from '../../../src/store/sharingActions';
 import {isOwner} from '../../../src/store/sharingSelectors';
 import {logUse} from '../../../src/store/stockActions';
 import {eventually} from '../../support/sharing/eventually';
-import {holdsKeys} from '../../support/sharing/family';
+import {allAgree, holdsKeys} from '../../support/sharing/family';
 import {phonesOnEmulators} from '../support/phones';
 
 const {annSharing, annAndBen, invitedBy, newPhone} = phonesOnEmulators();
@@ -25,6 +25,20 @@ test('a member who was removed while the app was closed learns of it at the next
   await ben.start();
 
   await ben.reaches('removed');
+});
+
+test('a removed member who is invited back carries on with their copy', async () => {
+  const {ann, ben, bath} = await annAndBen();
+  const copy = ben.home.id;
+  ann.remove(ben);
+  await ben.reaches('removed');
+  await holdsKeys(ann, 2);
+  logUse(ben.app, bath);
+
+  await ben.join(await ann.invite());
+
+  await allAgree(ann, ben);
+  expect(ben.home.id).toBe(copy);
 });
 
 test('after a hand-over, the new owner can remove the old one', async () => {
