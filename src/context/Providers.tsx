@@ -2,6 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {AboveKeyboard} from '../components/AboveKeyboard';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {ToastHost} from '../components/ToastHost';
 import {NavigationRoot} from '../navigation/NavigationRoot';
@@ -22,10 +23,14 @@ export function Providers({services, children}: Props): ReactNode {
         <Window>
           <ErrorBoundary fillsScreen>
             <ConfirmProvider>
-              <NavigationRoot>{children}</NavigationRoot>
+              <NavigationRoot>
+                <AboveKeyboard>{children}</AboveKeyboard>
+              </NavigationRoot>
             </ConfirmProvider>
           </ErrorBoundary>
-          <ToastHost />
+          <AboveKeyboard>
+            <ToastHost />
+          </AboveKeyboard>
         </Window>
       </AppThemeProvider>
     </AppProvider>

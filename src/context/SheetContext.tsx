@@ -1,5 +1,5 @@
 import {PortalProvider} from '@gorhom/portal';
-import {createContext, useEffect, useState} from 'react';
+import {createContext, useContext, useEffect, useState} from 'react';
 import type {Dispatch, ReactNode, SetStateAction} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useRequiredContext} from './useRequiredContext';
@@ -13,23 +13,32 @@ const SheetCountContext = createContext<Dispatch<
   SetStateAction<number>
 > | null>(null);
 
+const IsSheetOpenContext = createContext(false);
+
 type Props = {children: ReactNode};
 
 /** Draws open sheets over its children, headers and tab bar included. */
 export function SheetProvider({children}: Props): ReactNode {
   const [sheetCount, setSheetCount] = useState(0);
+  const isSheetOpen = sheetCount > 0;
   return (
     <SheetCountContext value={setSheetCount}>
       <PortalProvider>
         <View
           style={styles.screens}
           collapsable={false}
-          aria-hidden={sheetCount > 0}>
-          {children}
+          aria-hidden={isSheetOpen}>
+          <IsSheetOpenContext value={isSheetOpen}>
+            {children}
+          </IsSheetOpenContext>
         </View>
       </PortalProvider>
     </SheetCountContext>
   );
+}
+
+export function useIsSheetOpen(): boolean {
+  return useContext(IsSheetOpenContext);
 }
 
 /** Keeps screen readers out of the screens while a sheet covers them. */

@@ -1,34 +1,24 @@
-import {useHeaderHeight} from '@react-navigation/elements';
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Platform, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {sizes} from '../../context/theme';
 import {Page} from '../Page';
+import {useOwnsKeyboard} from '../useOwnsKeyboard';
 
 type Props = {children: ReactNode};
 
-/**
- * A page whose fields stay above the keyboard. On iOS the scroll view insets
- * itself. An edge-to-edge Android window never shrinks, so there the page does.
- */
+/** A page whose fields stay above the keyboard. */
 export function FormPage({children}: Props): ReactNode {
-  const headerHeight = useHeaderHeight();
+  const ownsKeyboard = useOwnsKeyboard();
   return (
-    <KeyboardAvoidingView
-      enabled={Platform.OS === 'android'}
-      behavior="padding"
-      keyboardVerticalOffset={headerHeight}
-      style={styles.page}>
-      <Page
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="interactive"
-        contentContainerStyle={styles.fields}>
-        {children}
-      </Page>
-    </KeyboardAvoidingView>
+    <Page
+      automaticallyAdjustKeyboardInsets={ownsKeyboard}
+      keyboardDismissMode="interactive"
+      contentContainerStyle={styles.fields}>
+      {children}
+    </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  page: {flex: 1},
   fields: {gap: sizes.padding},
 });

@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {useOwnsKeyboard} from '../../../components/useOwnsKeyboard';
 import {usePagePadding} from '../../../components/usePagePadding';
 import {useHousehold} from '../../../context/AppContext';
 import {sizes} from '../../../context/theme';
@@ -19,6 +20,7 @@ type Props = {
 /** Reads older events only as the end of the list comes near. */
 export function HistoryList({roomId, children}: Props): ReactNode {
   const padding = usePagePadding();
+  const ownsKeyboard = useOwnsKeyboard();
   const [limit, setLimit] = useState(ENTRIES_AT_A_TIME);
   const entries = useHousehold(household =>
     latestEntries(logOf(household, roomId), limit),
@@ -37,7 +39,7 @@ export function HistoryList({roomId, children}: Props): ReactNode {
       )}
       onEndReached={() => setLimit(entries.length + ENTRIES_AT_A_TIME)}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      automaticallyAdjustKeyboardInsets={ownsKeyboard}
       contentContainerStyle={[padding, styles.rows]}
       ListHeaderComponent={
         <View style={styles.header}>
