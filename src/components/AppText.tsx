@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {Text, type TextProps} from 'react-native';
 import {textStyles, type ColorName} from '../context/theme';
 import {useColors} from '../context/ThemeContext';
@@ -7,6 +7,7 @@ type Props = TextProps & {
   variant?: keyof typeof textStyles;
   color?: ColorName;
   align?: 'center' | 'right';
+  ref?: Ref<Text>;
 };
 
 export function AppText({

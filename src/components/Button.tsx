@@ -53,6 +53,8 @@ export function Button({
     <BaseButton
       aria-label={label}
       onPress={() => onPress()}
+      // Android's ripple takes this colour. It is white otherwise, even on white.
+      titleStyle={{color: colors[look.content]}}
       loading={isBusy}
       loadingProps={{color: colors[look.content]}}
       disabled={disabled}

@@ -43,6 +43,7 @@ export function ConfirmDialog({
       backdropStyle={styles.backdrop}
       overlayStyle={styles.dialog}>
       <ScrollView
+        onAccessibilityEscape={() => onAnswer(false)}
         alwaysBounceVertical={false}
         style={styles.scroller}
         contentContainerStyle={styles.content}>

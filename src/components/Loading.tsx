@@ -8,7 +8,8 @@ export function Loading(): ReactNode {
   return (
     <ActivityIndicator
       accessible
-      aria-label="Loading"
+      // Unlike View, it does not pass `aria-label` on to the phone.
+      accessibilityLabel="Loading"
       size="large"
       color={colors.primaryText}
       style={styles.spinner}

@@ -1,7 +1,7 @@
 import {Portal} from '@gorhom/portal';
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useMemo, useState, type ReactNode} from 'react';
-import {BackHandler, StyleSheet, View} from 'react-native';
+import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
 import {useConfirm} from '../context/ConfirmContext';
 import {SheetContext, useCoverScreens} from '../context/SheetContext';
 import {DISCARD_EDITS} from './ConfirmDialog';
@@ -26,6 +26,8 @@ export function Sheet({title, onClose, children}: Props): ReactNode {
   useCoverScreens(isShown);
   // A toast from before would lie over the sheet's fields.
   useEffect(hideToast, []);
+  // A field keeps the keyboard open while a sheet covers it, or while its sheet hides.
+  useEffect(() => Keyboard.dismiss(), [isShown]);
 
   const askToClose = useCallback(async () => {
     if (!hasEdits || (await confirm(DISCARD_EDITS))) {
@@ -48,6 +50,8 @@ export function Sheet({title, onClose, children}: Props): ReactNode {
       <View
         role="dialog"
         aria-hidden={!isShown}
+        // A view that draws nothing is left out natively, and would get no gesture.
+        collapsable={false}
         onAccessibilityEscape={askToClose}
         style={[StyleSheet.absoluteFill, !isShown && styles.hidden]}>
         <SheetPanel

@@ -1,17 +1,20 @@
 import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {makeStyles} from '@rneui/themed';
-import {useCallback, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {useCallback, useRef, type ReactNode} from 'react';
+import {AccessibilityInfo, View, type Text} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes} from '../context/theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
-import {usePagePadding} from './usePagePadding';
+import {SheetScroller} from './SheetScroller';
+
+// The library's indexes for a sheet's two positions.
+const OPEN = 0;
+const CLOSED = -1;
 
 type Props = {
   title: string;
@@ -31,16 +34,22 @@ export function SheetPanel({
 }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const padding = usePagePadding();
+  const heading = useRef<Text>(null);
+
+  function moveScreenReaderIn(index: number): void {
+    if (index === OPEN && heading.current) {
+      AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
+    }
+  }
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
         {...props}
         accessible={false}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        pressBehavior="collapse"
+        appearsOnIndex={OPEN}
+        disappearsOnIndex={CLOSED}
+        pressBehavior={OPEN}
         onPress={onAskToClose}
       />
     ),
@@ -55,27 +64,30 @@ export function SheetPanel({
       accessibilityLabel={null}
       topInset={insets.top + sizes.gap}
       enablePanDownToClose={canSwipeAway}
+      onChange={moveScreenReaderIn}
       onClose={onSwipedAway}
       backdropComponent={renderBackdrop}
       backgroundComponent={Background}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[padding, styles.content]}>
-          <View style={styles.header}>
-            <AppText role="heading" variant="title" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton
-              icon="close"
-              label="Close"
-              color="secondaryText"
-              onPress={onAskToClose}
-            />
-          </View>
-          {children}
+      <SheetScroller>
+        <View style={styles.header}>
+          <AppText
+            ref={heading}
+            role="heading"
+            variant="title"
+            style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton
+            icon="close"
+            label="Close"
+            color="secondaryText"
+            onPress={onAskToClose}
+          />
         </View>
-      </BottomSheetScrollView>
+        {children}
+      </SheetScroller>
     </BottomSheet>
   );
 }
@@ -93,7 +105,6 @@ const useStyles = makeStyles(({colors}) => ({
     pointerEvents: 'none',
   },
   handle: {backgroundColor: colors.outline},
-  content: {paddingTop: 0, gap: sizes.padding},
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,8 +1,8 @@
 import {useEffect, type ComponentProps, type ReactNode} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {useApp, useAppState} from '../context/AppContext';
 import {unseenDamageCount} from '../store/selectors';
 import {acknowledgeDamage} from '../store/settingsActions';
+import {announce} from './announce';
 import {Banner} from './Banner';
 
 const SAVE_FAILED = 'Your latest changes aren’t saved. Is this phone full?';
@@ -18,7 +18,7 @@ export function StorageBanner({style}: Props): ReactNode {
 
   useEffect(() => {
     if (isSaveFailing) {
-      AccessibilityInfo.announceForAccessibility(SAVE_FAILED);
+      announce(SAVE_FAILED);
     }
   }, [isSaveFailing]);
 

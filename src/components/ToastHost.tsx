@@ -46,7 +46,12 @@ function ToastBar({
         {text1}
       </AppText>
       {onUndo && (
-        <Touchable aria-label="Undo" onPress={undo} style={styles.undo}>
+        <Touchable
+          aria-label="Undo"
+          onPress={undo}
+          // Or the toast takes the touch for a swipe once a thumb moves by 2 pt.
+          cancelable={false}
+          style={styles.undo}>
           <AppText variant="heading" color="toastAction">
             Undo
           </AppText>

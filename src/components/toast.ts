@@ -1,6 +1,6 @@
-import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
 import {RuleError} from '../domain/ruleError';
+import {announce} from './announce';
 
 const TOAST_MS = 5000;
 
@@ -9,7 +9,7 @@ export type ToastOptions = {onUndo?(): void};
 /** Replaces the toast on show, and reads the message out to a screen reader. */
 export function showToast(message: string, options: ToastOptions = {}): void {
   Toast.show({text1: message, visibilityTime: TOAST_MS, props: options});
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
 }
 
 export function hideToast(): void {

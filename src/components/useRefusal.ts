@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {RuleError} from '../domain/ruleError';
+import {announce} from './announce';
 
 type Refusal = {
   /** Why the latest attempt was refused, in words for the user. */
@@ -23,7 +23,7 @@ export function useRefusal(): Refusal {
         throw error;
       }
       setRefusal(error.message);
-      AccessibilityInfo.announceForAccessibility(error.message);
+      announce(error.message);
       return false;
     }
   }, []);

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {useEffect, useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {z} from 'zod';
 import {Button} from '../../src/components/Button';
 import {Form} from '../../src/components/form/Form';
@@ -9,6 +8,7 @@ import {SubmitButton} from '../../src/components/form/SubmitButton';
 import {TextField} from '../../src/components/form/TextField';
 import {RuleError} from '../../src/domain/ruleError';
 import {renderScreen} from '../support/renderScreen';
+import {announcements} from '../support/screenReader';
 import {fill, goBack, settle, tap} from '../support/user';
 
 const schema = z.object({
@@ -108,9 +108,7 @@ describe('bad input', () => {
     await fill('Packs', 'two');
     await tap('Save');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      'Enter a number.',
-    );
+    expect(announcements()).toContain('Enter a number.');
   });
 
   test('gets no message while it is still being typed', async () => {

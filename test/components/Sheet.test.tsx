@@ -1,7 +1,14 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
-import {BackHandler, Text} from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  ScrollView,
+  Text,
+  TextInput,
+} from 'react-native';
 import {z} from 'zod';
 import {Button} from '../../src/components/Button';
 import {Form} from '../../src/components/form/Form';
@@ -47,6 +54,31 @@ test('hides the screen behind it from screen readers', () => {
   expect(screen.queryByText('Shopping list')).toBeNull();
 });
 
+test('moves a screen reader to its title once it is open', () => {
+  fireEvent(screen.getByText('Check off'), 'change', 0);
+
+  const [target, event] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent)
+    .mock.lastCall;
+  expect([event, target.props.children]).toEqual(['focus', 'Check off']);
+});
+
+test('scrolls to the field in use when the keyboard shortens it', () => {
+  const field = {top: 400, height: 44};
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({
+    measureLayout: (_content, report) =>
+      report(0, field.top, 100, field.height),
+  });
+
+  fireEvent(screen.getByText('Check off'), 'layout', {
+    nativeEvent: {layout: {height: 300}},
+  });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({
+    y: 184,
+    animated: false,
+  });
+});
+
 test('"Close" gives the screen back', async () => {
   await tap('Close');
 
@@ -71,6 +103,14 @@ test('makes way for a screen that it opens', async () => {
   await tap('Scan');
 
   expect(screen.queryByText('Check off')).toBeNull();
+});
+
+test('takes the keyboard with it when it makes way', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+
+  await tap('Scan');
+
+  expect(dismiss).toHaveBeenCalled();
 });
 
 test('still holds what was typed on the way back from that screen', async () => {

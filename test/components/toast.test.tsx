@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
 import {showToast, toastFailure} from '../../src/components/toast';
 import {RuleError} from '../../src/domain/ruleError';
 import {renderScreen} from '../support/renderScreen';
+import {announcements} from '../support/screenReader';
 import {settle, tap} from '../support/user';
 
 const undoButton = () => screen.queryByRole('button', {name: 'Undo'});
@@ -56,12 +56,18 @@ test('Undo cannot be tapped twice', async () => {
   expect(undoButton()).toBeNull();
 });
 
+test('Undo keeps a touch that moves a little', async () => {
+  await offerUndo();
+
+  const givesUpTouch = undoButton().props.onResponderTerminationRequest();
+
+  expect(givesUpTouch).toBe(false);
+});
+
 test('a toast is read out to a screen reader', async () => {
   await offerUndo();
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Used one roll',
-  );
+  expect(announcements()).toContain('Used one roll');
 });
 
 test('a refused action shows the reason', async () => {

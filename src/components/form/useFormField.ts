@@ -1,6 +1,6 @@
 import {useField, useFormikContext} from 'formik';
 import {useEffect, useRef} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {announce} from '../announce';
 import {firstErrorPath} from './errors';
 
 type FormField<Value> = {
@@ -30,7 +30,7 @@ export function useFormField<Value>(
     }
     seenSubmits.current = submitCount;
     if (error && firstErrorPath(errors) === name) {
-      AccessibilityInfo.announceForAccessibility(error);
+      announce(error);
       onRefused?.();
     }
   });

@@ -1,6 +1,6 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {announce} from '../../components/announce';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -45,7 +45,7 @@ export function RestoreScreen({navigation}: ScreenProps<'Restore'>): ReactNode {
         throw error;
       }
       setProblem(error.message);
-      AccessibilityInfo.announceForAccessibility(error.message);
+      announce(error.message);
     }
   }
 

@@ -50,6 +50,7 @@ export function DateTimePicker({
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
       <View
         style={[styles.fill, {backgroundColor: colors.scrim}]}
+        collapsable={false}
         onAccessibilityEscape={onCancel}>
         <Pressable accessible={false} style={styles.fill} onPress={onCancel} />
         <View

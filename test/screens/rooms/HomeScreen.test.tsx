@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
 import {countRolls} from '../../../src/store/stockActions';
 import {cardOf, GUEST_BATH, MAIN_BATH, renderHome} from '../../support/rooms';
+import {announcements} from '../../support/screenReader';
 import {passDays, rollsIn, type TestStore} from '../../support/store';
 import {settle, tap} from '../../support/user';
 
@@ -67,9 +67,7 @@ describe('−1', () => {
 
     await tap(MINUS_ONE);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Used 1 roll in Main bath. 7 left.',
-    );
+    expect(announcements().at(-1)).toBe('Used 1 roll in Main bath. 7 left.');
   });
 
   test('logs five rolls for five quick taps', async () => {

@@ -1,12 +1,12 @@
 import {useState, type ReactNode} from 'react';
 import {
-  AccessibilityInfo,
   Keyboard,
   StyleSheet,
   TextInput,
   useWindowDimensions,
   View,
 } from 'react-native';
+import {announce} from '../../../components/announce';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {useInputBox} from '../../../components/form/useInputBox';
@@ -41,7 +41,7 @@ export function RollStepper({label, titleFor, onLog}: Props): ReactNode {
 
   function step(by: number): void {
     setTyped(String(rolls + by));
-    AccessibilityInfo.announceForAccessibility(rollsText(rolls + by));
+    announce(rollsText(rolls + by));
   }
 
   function log(): void {
