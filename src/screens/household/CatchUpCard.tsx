@@ -10,23 +10,24 @@ import {activeSharing} from '../../store/sharingSelectors';
 /** True until a joined home has arrived, and while a long backlog is read. */
 export function isCatchingUp(state: AppState): boolean {
   const sharing = activeSharing(state);
-  if (sharing?.phase !== 'member' || sharing.isCaughtUp) {
+  if (sharing?.phase !== 'member') {
     return false;
   }
   const isStillEmpty = activeHousehold(state).details.size === 0;
-  return isStillEmpty || sharing.progress !== undefined;
+  const isReadingBacklog =
+    !sharing.isCaughtUp && sharing.progress !== undefined;
+  return isStillEmpty || isReadingBacklog;
 }
 
 export function CatchUpCard(): ReactNode {
-  const progress = useAppState(state => activeSharing(state)?.progress);
-  const problem = useAppState(state => activeSharing(state)?.problem);
+  const sharing = useAppState(activeSharing);
+  const activity = sharing?.isCaughtUp
+    ? 'The owner’s phone has not sent this home yet. Ask them to open Spareroll.'
+    : 'Reading what the others have logged. Counts can change until this is done.';
   return (
     <Card title="Catching up…">
-      <ProgressBar label="Catching up" fraction={progress ?? 0} />
-      <AppText color="secondaryText">
-        {problem ??
-          'Reading what the others have logged. Counts can change until this is done.'}
-      </AppText>
+      <ProgressBar label="Catching up" fraction={sharing?.progress ?? 0} />
+      <AppText color="secondaryText">{sharing?.problem ?? activity}</AppText>
     </Card>
   );
 }

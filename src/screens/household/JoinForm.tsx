@@ -55,7 +55,7 @@ export function JoinForm({
         <Banner
           tone="ok"
           icon="check-circle-outline"
-          message="Got the invite. The shared home will be added to this phone, and nothing of your own is shared."
+          message="Got the invite. Now tell the others who you are."
         />
       )}
       <DisplayNameForm initialName={initialName} onSubmit={join}>

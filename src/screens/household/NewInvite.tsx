@@ -47,7 +47,7 @@ export function NewInvite({householdId}: Props): ReactNode {
           Scan with the other phone
         </AppText>
         <AppText color="secondaryText" align="center">
-          Open Spareroll there and choose “Join a household”.
+          In Spareroll, choose “Join a household”.
         </AppText>
         <InviteCode invite={invite} />
         <AppText variant="label" align="center">
@@ -57,7 +57,7 @@ export function NewInvite({householdId}: Props): ReactNode {
       <Banner
         tone="low"
         icon="key-outline"
-        message="This invite holds the household’s key. Show or send it only to someone you trust, in a private chat."
+        message="This invite holds the household’s key. Give it only to someone you trust, in private."
       />
       <Button
         title="Send as text"

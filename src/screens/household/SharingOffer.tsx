@@ -29,7 +29,7 @@ export function SharingOffer(): ReactNode {
       />
       <Group
         title="Got an invite?"
-        footnote="Joining adds a home to this phone. Your own rooms stay private.">
+        footnote="Joining adds a home. Your own rooms stay private.">
         <ListRow
           icon="qrcode-scan"
           title="Join a household"

@@ -92,6 +92,14 @@ test('Home shows progress, not an empty home, until the household arrives', asyn
   expect(screen.queryByText('Add your first room.')).toBeNull();
 });
 
+test('Home says so while the owner’s phone has not sent the household yet', async () => {
+  const {ann, cloud, invite, scan} = await openJoin();
+  cloud.server.parcels.set(ann.sharing.serverId, []);
+  await scan(invite);
+  await joinAsBen();
+  await sees(/^The owner’s phone has not sent this home yet/);
+});
+
 describe('an invite that does not work', () => {
   test('a foreign QR code is named as such', async () => {
     const {scan} = await openJoin();
