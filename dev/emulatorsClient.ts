@@ -11,6 +11,7 @@ import {
 } from 'firebase/firestore';
 import {connectFunctionsEmulator, getFunctions} from 'firebase/functions';
 import firebaseJson from '../firebase.json';
+import previewJson from '../firebase.preview.json';
 import type {FirebaseClients} from '../src/services/firebase/cloud';
 
 /** The project that emulators.mjs starts. Any API key will do. */
@@ -19,13 +20,25 @@ export const EMULATED_PROJECT = {
   apiKey: 'emulator',
 };
 
+/** The preview has its own, from start.mts, so that tests can run beside it. */
+const SUITES = {
+  test: {project: EMULATED_PROJECT, at: firebaseJson.emulators},
+  preview: {
+    project: {...EMULATED_PROJECT, projectId: 'demo-spareroll-preview'},
+    at: previewJson.emulators,
+  },
+};
+
+export type EmulatorSuite = keyof typeof SUITES;
+
 /** One phone's Firebase clients, to be handed to `createFirebaseCloud`. */
 export function connectToEmulators(
   phoneName: string,
   persistence: Persistence = inMemoryPersistence,
+  suite: EmulatorSuite = 'test',
 ): FirebaseClients {
-  const at = firebaseJson.emulators;
-  const app = initializeApp(EMULATED_PROJECT, phoneName);
+  const {project, at} = SUITES[suite];
+  const app = initializeApp(project, phoneName);
   const auth = initializeAuth(app, {persistence});
   // On a busy computer the SDK may choose long polling, which stalls the emulator.
   const firestore = initializeFirestore(app, {

@@ -19,6 +19,10 @@ export function Panel({phone}: Props): ReactNode {
           Open phone {otherPhone.toUpperCase()}
         </a>
       </p>
+      <p>
+        To invite it, choose Send as text here, and paste the downloaded message
+        there.
+      </p>
       <div className="buttons">
         <button onClick={phone.loadSample}>Load sample household</button>
         <button onClick={phone.reset}>Reset</button>

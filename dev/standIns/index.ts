@@ -2,6 +2,7 @@ import type {Services} from '../../src/types/services';
 import {FakeHaptics} from '../../test/fakes/haptics';
 import {fakeLocale} from '../../test/fakes/locale';
 import {camera} from './camera';
+import {loadCloud} from './cloud';
 import {DateTimePicker} from './DateTimePicker';
 import {filePicker, shareSheet} from './files';
 import {reminders} from './reminders';
@@ -19,7 +20,7 @@ export const standIns: Services = {
   shareSheet,
   filePicker,
   network,
-  loadCloud: null,
+  loadCloud,
   system,
   DateTimePicker,
 };
