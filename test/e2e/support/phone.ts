@@ -12,11 +12,15 @@ function waitForApp(page: Page) {
   return page.waitForFunction(() => 'phone' in window, null, {timeout: 0});
 }
 
-/** Playwright's `test`, which also fails on any uncaught error in a phone. */
+/** Playwright's `test`, which stays on this computer and fails on any uncaught error in a phone. */
 export const test = base.extend<Fixtures>({
   context: async ({context}, provide) => {
     const errors: Error[] = [];
     context.on('weberror', webError => errors.push(webError.error()));
+    // When a connection breaks, Firestore asks google.com whether it is online.
+    await context.route(/^https?:\/\/(?!127\.0\.0\.1:)/, route =>
+      route.abort(),
+    );
     await provide(context);
     expect(errors).toEqual([]);
   },

@@ -1,0 +1,70 @@
+import type {Page} from '@playwright/test';
+import {readFile} from 'node:fs/promises';
+import {hasEmulators} from './support/emulators';
+import {
+  expect,
+  fill,
+  openTab,
+  restart,
+  setConditions,
+  tap,
+  test,
+} from './support/phone';
+
+test.skip(!hasEmulators, 'Needs the emulators: use npm run test:e2e.');
+
+function expectRolls(phone: Page, rolls: number) {
+  const card = phone.getByRole('button', {name: `Main bath, ${rolls} rolls`});
+  return expect(card).toBeVisible();
+}
+
+/** Gives the message that holds the invite. The preview "sends" it as a file. */
+async function shareTenRolls(phone: Page) {
+  await fill(phone, 'Room name', 'Main bath');
+  await fill(phone, 'Rolls now', '10');
+  await tap(phone, 'Get started');
+  await openTab(phone, 'Settings');
+  await tap(phone, 'Household, Share this home, or join one');
+  await tap(phone, 'Create shared household');
+  await fill(phone, 'Your name', 'Ann');
+  await tap(phone, 'Start sharing');
+  await tap(phone, 'Invite');
+  const [message] = await Promise.all([
+    phone.waitForEvent('download'),
+    tap(phone, 'Send as text'),
+  ]);
+  return readFile(await message.path(), 'utf8');
+}
+
+async function join(phone: Page, message: string) {
+  await tap(phone, 'Join a household');
+  await tap(phone, 'Paste an invite');
+  await fill(phone, 'Invite', message);
+  await tap(phone, 'Continue');
+  await fill(phone, 'Your name', 'Ben');
+  await tap(phone, 'Join');
+}
+
+test('check 8: a log made offline survives a restart and adds up with one made online', async ({
+  openPhone,
+}) => {
+  const ann = await openPhone('a');
+  const ben = await openPhone('b');
+  await join(ben, await shareTenRolls(ann));
+  await expectRolls(ben, 10);
+  await tap(ann, 'Done');
+  await ann.getByLabel(/back$/i).filter({visible: true}).click();
+  await openTab(ann, 'Home');
+
+  await setConditions(ann, {isOnline: false});
+  await tap(ann, 'Use one roll in Main bath');
+  await tap(ben, 'Use one roll in Main bath');
+  await restart(ann);
+  await expect(ann.getByText('Offline — will sync')).toBeVisible();
+  await expectRolls(ann, 9);
+  await expectRolls(ben, 9);
+
+  await setConditions(ann, {isOnline: true});
+  await expectRolls(ann, 8);
+  await expectRolls(ben, 8);
+});
