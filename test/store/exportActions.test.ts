@@ -90,6 +90,18 @@ describeInEachZone('usage', () => {
   });
 });
 
+test('usage goes room by room, oldest first', async () => {
+  const {app, roomId} = await homeWithRoom();
+  addRoom(app, {name: 'Guest', rolls: 3, threshold: 1});
+  logUse(app, roomId);
+
+  expect(await exported(app, 'usage')).toMatchObject([
+    {Room: 'Main bath', 'Rolls after': '8'},
+    {Room: 'Main bath', 'Rolls after': '7'},
+    {Room: 'Guest', 'Rolls after': '3'},
+  ]);
+});
+
 test('a purchase has plain numbers and an ISO date', async () => {
   const {app, roomId} = await homeWithRoom();
   buy(app, roomId);

@@ -22,13 +22,13 @@ export interface Sheet<Item> {
   columns: Record<string, (item: Item) => Cell>;
 }
 
+/** Room by room, oldest first. Sorting years of rooms together would freeze the screen. */
 export function usageSheet(household: Household): Sheet<HistoryEntry> {
   const {rooms, members} = household;
   return {
-    items: [...rooms.keys()]
-      .flatMap(roomId => latestEntries(logOf(household, roomId), Infinity))
-      .reverse()
-      .sort((a, b) => a.event.order - b.event.order),
+    items: roomsInOrder(rooms).flatMap(room =>
+      latestEntries(logOf(household, room.id), Infinity).reverse(),
+    ),
     columns: {
       Date: ({event}) => dayAt(event.at),
       Time: ({event}) => clockTimeAt(event.at),
