@@ -19,6 +19,12 @@ const problems = {
     title: 'Update Spareroll',
     hint: 'A newer version saved the data on this phone. It is untouched, and will open once you update.',
   },
+  keysLeft: {
+    icon: 'key-alert-outline',
+    tone: 'low',
+    title: 'Deleting isn’t finished',
+    hint: 'Your homes are deleted, but the phone’s secure storage for sharing keys couldn’t be cleared. Try again, and restart your phone if this keeps happening.',
+  },
 } as const;
 
 type Props = {status: 'loading' | keyof typeof problems};

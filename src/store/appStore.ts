@@ -14,8 +14,11 @@ import type {WriteQueue} from './saving/writeQueue';
 import {createSyncHost} from './sharingHost';
 
 export interface AppState {
-  /** `tooNew`: a later version of the app wrote the stored data. */
-  status: 'loading' | 'ready' | 'failed' | 'tooNew';
+  /**
+   * `tooNew`: a later version of the app wrote the stored data.
+   * `keysLeft`: "Delete all data" is done, but for a keychain that failed.
+   */
+  status: 'loading' | 'ready' | 'failed' | 'tooNew' | 'keysLeft';
   today: Day;
   settings: Settings;
   households: Table<Household>;

@@ -9,27 +9,27 @@ export async function deleteAllData(app: AppStore): Promise<void> {
   await app.writes.save({[DELETING_ALL_KEY]: JSON.stringify(true)});
   // No screen may add anything until the intent is gone again.
   app.setState({status: 'loading'});
-  try {
-    app.setState(await finishDeletingAll(app));
-  } catch {
-    app.setState({status: 'failed'});
-  }
+  app.setState(await finishDeletingAll(app));
 }
 
-/** Safe to repeat. Gives the state of a fresh install. */
+/** Safe to repeat. Gives the state of a fresh install, once everything is gone. */
 export async function finishDeletingAll(
   app: AppStore,
 ): Promise<Partial<AppState>> {
   const {keychain, reminders} = app.services;
   leaveAllHouseholds(app);
-  for (const name of await keychain.names()) {
-    await keychain.remove(name);
-  }
   // If this fails, the next plan cancels what is still pending.
   await reminders.cancelAll().catch(() => {});
   await app.writes.removeWhere(
     key => key !== DELETING_ALL_KEY && !isPendingLeaveKey(key),
   );
+  try {
+    for (const name of await keychain.names()) {
+      await keychain.remove(name);
+    }
+  } catch {
+    return {status: 'keysLeft'};
+  }
   await app.writes.remove([DELETING_ALL_KEY]);
   return {
     status: 'ready',

@@ -4,7 +4,7 @@ import {FORMAT_KEY} from '../../src/store/saving/keys';
 import {fakeServices} from '../fakes/services';
 import {FakeStorage} from '../fakes/storage';
 import {renderApp, restartApp} from '../support/renderApp';
-import {tap} from '../support/user';
+import {openTab, tap} from '../support/user';
 
 async function startWithUnreadableStorage() {
   const {services} = await renderApp({seed: app => addHousehold(app, 'Flat')});
@@ -34,4 +34,16 @@ test('data from a newer version asks for an update', async () => {
   await renderApp({services: fakeServices({storage})});
 
   expect(screen.getByText('Update Spareroll')).toBeOnTheScreen();
+});
+
+test('a keychain that fails during Delete all says what is deleted, also after a restart', async () => {
+  const {services} = await renderApp({seed: app => addHousehold(app, 'Flat')});
+  jest.spyOn(services.keychain, 'names').mockRejectedValue(new Error('Locked'));
+  await openTab('Settings');
+  await tap('Delete all data');
+  await tap('Delete');
+
+  await restartApp(services);
+
+  expect(screen.getByText(/^Your homes are deleted, but/)).toBeOnTheScreen();
 });

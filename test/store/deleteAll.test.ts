@@ -66,17 +66,33 @@ test.each([2, 3])(
   },
 );
 
-test('Retry finishes it after the keychain failed', async () => {
-  const app = await usedPhone();
-  jest
-    .spyOn(app.services.keychain, 'remove')
-    .mockRejectedValueOnce(new Error('The keychain is locked'));
-  await deleteAllData(app);
-  expect(app.getState().status).toBe('failed');
+describe('when the keychain fails', () => {
+  async function deleteWithLockedKeychain() {
+    const app = await usedPhone();
+    jest
+      .spyOn(app.services.keychain, 'remove')
+      .mockRejectedValueOnce(new Error('The keychain is locked'));
+    await deleteAllData(app);
+    return app;
+  }
 
-  await loadStoredData(app);
+  test('storage keeps only the intent', async () => {
+    const app = await deleteWithLockedKeychain();
 
-  expect(await app.services.keychain.names()).toEqual([]);
+    expect(app.services.storage.entries).toEqual({deletingAll: 'true'});
+  });
+
+  test('no reminder is left', async () => {
+    expect(await pendingIn(await deleteWithLockedKeychain())).toEqual([]);
+  });
+
+  test('Retry finishes it', async () => {
+    const app = await deleteWithLockedKeychain();
+
+    await loadStoredData(app);
+
+    expect(await app.services.keychain.names()).toEqual([]);
+  });
 });
 
 test('a home added afterwards survives the next start', async () => {
