@@ -1,6 +1,7 @@
 import {z} from 'zod';
+import type {Money} from '../types/records';
 import {tidyText} from '../utils/words';
-import {readPrice, readWholeNumber} from './typedNumbers';
+import {priceAsTyped, readPrice, readWholeNumber} from './typedNumbers';
 import type {Reading} from './typedNumbers';
 
 /** A form field's rule: it takes what was typed and gives the clean value. */
@@ -24,9 +25,16 @@ export function wholeNumberField(min: number, max: number): Field<number> {
   return numberField(typed => readWholeNumber(typed, min, max));
 }
 
-/** Gives `Money`. */
-export function priceField(currency: string): Field<number> {
-  return numberField(typed => readPrice(typed, currency));
+/**
+ * Gives `Money`. A `saved` price that is left untouched stays as it is, even if
+ * the home has since changed to a currency with fewer decimals or a lower cap.
+ */
+export function priceField(currency: string, saved?: Money): Field<Money> {
+  return numberField(typed =>
+    saved !== undefined && typed === priceAsTyped(saved, currency)
+      ? {value: saved}
+      : readPrice(typed, currency),
+  );
 }
 
 /** Lets a field be left blank, which gives `undefined`. */

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {LIMITS} from '../types/limits';
-import type {Sale} from '../types/records';
+import type {Money, Sale} from '../types/records';
 import {optionalField, priceField, textField, wholeNumberField} from './fields';
 import type {PlanFields} from './plans';
 
@@ -11,6 +11,7 @@ type TypedSale = Record<keyof PlanFields<Sale>, string>;
 
 export function saleForm(
   currency: string,
+  savedPrice?: Money,
 ): z.ZodType<PlanFields<Sale>, TypedSale> {
   return z.object({
     type: z.literal('sale'),
@@ -18,7 +19,7 @@ export function saleForm(
     productId: optionalField(z.string()),
     startDate: dayField,
     endDate: dayField,
-    salePrice: optionalField(priceField(currency)),
+    salePrice: optionalField(priceField(currency, savedPrice)),
   });
 }
 

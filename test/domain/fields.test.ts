@@ -28,3 +28,7 @@ test('an optional field is checked once it is filled in', () => {
     'A price can’t be negative.',
   );
 });
+
+test('a saved price that is left untouched may be over the cap', () => {
+  expect(priceField('USD', 18_900_000).parse('18900.00')).toBe(18_900_000);
+});

@@ -21,7 +21,7 @@ export function SaleFormScreen({route}: ScreenProps<'SaleForm'>): ReactNode {
     <PlanForm
       id={id}
       noun="sale"
-      schema={saleForm(currency)}
+      schema={saleForm(currency, sale?.salePrice)}
       initialValues={{
         type: 'sale',
         store: sale?.store ?? '',

@@ -27,7 +27,10 @@ export function ProductFormScreen({
   const product = useHousehold(({products}) =>
     productById(products, productId),
   );
-  const schema = useMemo(() => productSchema(currency), [currency]);
+  const schema = useMemo(
+    () => productSchema(currency, product?.usualPrice),
+    [currency, product?.usualPrice],
+  );
 
   function save(fields: NewProduct): void {
     if (productId) {

@@ -9,11 +9,13 @@ import {
 import {priceAsTyped} from '../../domain/typedNumbers';
 import type {NewProduct} from '../../store/productActions';
 import {LIMITS} from '../../types/limits';
+import type {Money} from '../../types/records';
 
 type TypedProduct = Record<keyof NewProduct, string>;
 
 export function productSchema(
   currency: string,
+  savedPrice?: Money,
 ): z.ZodType<NewProduct, TypedProduct> {
   return z.object({
     brand: textField(LIMITS.nameLength, 'Enter the brand.'),
@@ -23,7 +25,7 @@ export function productSchema(
     rollsPerPack: wholeNumberField(1, LIMITS.rolls),
     sheetsPerRoll: wholeNumberField(1, LIMITS.sheetsPerRoll),
     ply: wholeNumberField(1, LIMITS.ply),
-    usualPrice: optionalField(priceField(currency)),
+    usualPrice: optionalField(priceField(currency, savedPrice)),
     barcode: optionalField(barcodeField),
   });
 }

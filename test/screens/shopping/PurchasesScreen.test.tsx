@@ -1,17 +1,19 @@
 import {screen} from '@testing-library/react-native';
 import type {AppStore} from '../../../src/store/appStore';
+import {editHousehold} from '../../../src/store/householdActions';
 import {addPurchase} from '../../../src/store/purchaseActions';
 import {addLowBath, addSixPack, purchasesIn} from '../../support/shopping';
 import {openList} from '../../support/shoppingScreens';
+import {homeIn} from '../../support/store';
 import {fill, settle, tap} from '../../support/user';
 
-function buyTwoSixPacks(app: AppStore) {
+function buyTwoSixPacks(app: AppStore, pricePaid = 9000) {
   addPurchase(app, {
     productId: addSixPack(app),
     roomId: addLowBath(app),
     packs: 2,
     rollsPerPack: 6,
-    pricePaid: 9000,
+    pricePaid,
     store: 'FreshWay',
   });
 }
@@ -82,6 +84,19 @@ test('a mistyped price can be fixed', async () => {
   await fill('Price paid', '8,49');
   await tap('Save');
   expect(screen.getByText('$8.49')).toBeOnTheScreen();
+});
+
+test('fixing the store after a change to yen leaves the price as it was', async () => {
+  const {app} = await openPurchases(home => {
+    buyTwoSixPacks(home, 8490);
+    editHousehold(home, homeIn(home).id, {currency: 'JPY'});
+  });
+  await tap(/^Cloudsoft/);
+  await fill('Store', 'Corner Market');
+  await tap('Save');
+  expect(purchasesIn(app)).toMatchObject([
+    {store: 'Corner Market', pricePaid: 8490},
+  ]);
 });
 
 describe('deleting a purchase', () => {

@@ -32,7 +32,10 @@ export function EditPurchaseForm({purchase, onSaved}: Props): ReactNode {
   const currency = useCurrency();
   const today = useToday();
   const contents = useHousehold(household => contentsText(household, purchase));
-  const schema = useMemo(() => receiptSchema(currency), [currency]);
+  const schema = useMemo(
+    () => receiptSchema(currency, purchase.pricePaid),
+    [currency, purchase.pricePaid],
+  );
   const initialValues = {
     pricePaid: priceAsTyped(purchase.pricePaid, currency),
     store: purchase.store ?? '',

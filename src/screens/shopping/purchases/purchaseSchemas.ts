@@ -8,6 +8,7 @@ import {
 import type {NewPurchase} from '../../../domain/purchases';
 import type {PurchaseEdits} from '../../../store/purchaseActions';
 import {LIMITS} from '../../../types/limits';
+import type {Money} from '../../../types/records';
 
 export type TypedReceipt = Record<keyof PurchaseEdits, string>;
 export type TypedPurchase = Record<keyof NewPurchase, string>;
@@ -20,9 +21,10 @@ export const packsSchema = z.object({
 /** What can still be fixed after a purchase is saved. */
 export function receiptSchema(
   currency: string,
+  savedPrice?: Money,
 ): z.ZodType<PurchaseEdits, TypedReceipt> {
   return z.object({
-    pricePaid: optionalField(priceField(currency)),
+    pricePaid: optionalField(priceField(currency, savedPrice)),
     store: optionalField(textField(LIMITS.nameLength)),
     day: z.iso.date(),
   });
