@@ -6,6 +6,7 @@ import type {Room} from '../types/records';
 import {comparableName} from '../utils/words';
 import type {AppStore} from './appStore';
 import {commit} from './commit';
+import type {Undo} from './commit';
 import {activeHousehold} from './selectors';
 
 type RoomOptions = Pick<Room, 'defaultProductId' | 'capacity' | 'isStorage'>;
@@ -47,7 +48,7 @@ export function editRoom(
   app: AppStore,
   roomId: string,
   {rolls, ...edits}: RoomEdits,
-): void {
+): Undo {
   const household = activeHousehold(app.getState());
   const room = requireRoom(household, roomId);
   const edited = {...room, ...edits};
@@ -56,10 +57,10 @@ export function editRoom(
     checkNameIsFree(household, edited.name);
   }
   const count = countOf(household, roomId);
-  commit(app, household.id, {
-    records: [edited],
-    events: rolls === undefined ? [] : [correction(roomId, count, rolls)],
-  });
+  const events = rolls === undefined ? [] : [correction(roomId, count, rolls)];
+  commit(app, household.id, {records: [edited], events});
+  const deletions = events.map(({id}) => ({id, roomId}));
+  return () => commit(app, household.id, {records: [room], deletions});
 }
 
 /** Its events go with it. Its purchases stay, so that past spend never moves. */

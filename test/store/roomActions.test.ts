@@ -90,6 +90,14 @@ test('an edited count sets the room to that number', () => {
   expect(rollsIn(app, bath)).toBe(3);
 });
 
+test('undoing an edit takes back its correction', () => {
+  const undo = editRoom(app, bath, {rolls: 3});
+
+  undo();
+
+  expect(rollsIn(app, bath)).toBe(8);
+});
+
 test('an archived room leaves Home', () => {
   editRoom(app, bath, {archived: true});
 

@@ -4,8 +4,8 @@ import {editRoom} from '../../store/roomActions';
 import type {Room} from '../../types/records';
 
 export function archiveRoom(app: AppStore, room: Room): void {
-  editRoom(app, room.id, {archived: true});
-  showToast(`Archived ${room.name}.`, {onUndo: () => unarchiveRoom(app, room)});
+  const onUndo = editRoom(app, room.id, {archived: true});
+  showToast(`Archived ${room.name}.`, {onUndo});
 }
 
 export function unarchiveRoom(app: AppStore, room: Room): void {

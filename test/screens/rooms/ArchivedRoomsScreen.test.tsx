@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {addHousehold} from '../../../src/store/householdActions';
 import {editRoom} from '../../../src/store/roomActions';
 import {
   cardOf,
@@ -7,7 +8,7 @@ import {
   openRoomForm,
   renderHome,
 } from '../../support/rooms';
-import {goBack, tap} from '../../support/user';
+import {choose, goBack, settle, tap} from '../../support/user';
 
 async function openArchive() {
   await renderHome([MAIN_BATH, GUEST_BATH], (app, [, guest]) =>
@@ -24,6 +25,19 @@ test('an archived room leaves Home', async () => {
 
   expect(cardOf('Main bath')).toBeOnTheScreen();
   expect(cardOf('Guest bath')).not.toBeOnTheScreen();
+});
+
+test('Undo brings the room back even after a switch to another home', async () => {
+  const {app} = await renderHome([MAIN_BATH]);
+  await openRoomForm('Main bath');
+  await tap('Archive room');
+  await settle(() => addHousehold(app, 'Cabin'));
+
+  await tap('Undo');
+
+  await tap(/switch home$/);
+  await choose(/^My home/);
+  expect(cardOf('Main bath')).toBeOnTheScreen();
 });
 
 test('Restore brings a room back with its rolls', async () => {
