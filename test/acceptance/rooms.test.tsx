@@ -65,7 +65,7 @@ test('check 6: 28 days at a roll a day, with 10 left, runs out in 10 days with m
   );
 
   expect(cardOf('Main bath')).toHaveAccessibleName(
-    'Main bath, 10 rolls, OK, Low at 4, Runs out in 10 days, Fri, Apr 16',
+    'Main bath, 10 rolls, OK, Low at 4, Runs out in 10 days, Fri, Apr 16, Medium confidence',
   );
 
   await openRoom('Main bath');

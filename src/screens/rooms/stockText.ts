@@ -1,10 +1,16 @@
 import {dayAt} from '../../domain/days';
 import type {RoomOutlook} from '../../domain/outlook';
-import type {RunOut} from '../../domain/prediction';
+import type {Confidence, RunOut} from '../../domain/prediction';
 import type {Format} from '../../utils/format';
 import {inDaysText, rollsText} from '../../utils/words';
 
-function isEstimated({rollsLeft, tally}: RoomOutlook): boolean {
+export const CONFIDENCE_TEXT: Record<Confidence, string> = {
+  low: 'Low confidence',
+  medium: 'Medium confidence',
+  high: 'High confidence',
+};
+
+export function isEstimated({rollsLeft, tally}: RoomOutlook): boolean {
   return rollsLeft !== tally.count;
 }
 

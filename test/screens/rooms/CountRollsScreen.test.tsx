@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {countRolls} from '../../../src/store/stockActions';
 import {
   cardOf,
   CLOSET,
@@ -104,4 +105,15 @@ describe('a walk through all rooms', () => {
     expect(screen.getByRole('heading', {name: 'Main bath'})).toBeOnTheScreen();
     expect(screen.getByText('8 rolls expected')).toBeOnTheScreen();
   });
+});
+
+test('a room that is empty only by estimate has “probably” run out', async () => {
+  await renderHome([MAIN_BATH], (app, [roomId]) => {
+    passDays(app, 6);
+    countRolls(app, {roomId, found: 5, left: 5});
+    passDays(app, 20);
+  });
+
+  expect(screen.getByText('Paper has probably run out')).toBeOnTheScreen();
+  expect(screen.getByText('Has probably run out')).toBeOnTheScreen();
 });

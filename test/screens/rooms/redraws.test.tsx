@@ -33,6 +33,7 @@ test('a tap redraws the summary, its own card and the toast, and no other card o
       'Low at 4',
       'Runs out in 9 days',
       'Thu, Mar 25',
+      'Low confidence',
       '−1',
     ],
     ...['Used 1 roll in Main bath. 9 left.', 'Undo'],

@@ -8,12 +8,12 @@ import {useFormat, useOutlook} from '../../../context/AppContext';
 import type {RoomOutlook} from '../../../domain/outlook';
 import type {Confidence, RunOut} from '../../../domain/prediction';
 import {plural} from '../../../utils/words';
-import {runOutText} from '../stockText';
+import {CONFIDENCE_TEXT, runOutText} from '../stockText';
 
-const CONFIDENCE_LOOKS: Record<Confidence, {text: string; icon: IconName}> = {
-  low: {text: 'Low confidence', icon: 'signal-cellular-1'},
-  medium: {text: 'Medium confidence', icon: 'signal-cellular-2'},
-  high: {text: 'High confidence', icon: 'signal-cellular-3'},
+const CONFIDENCE_ICONS: Record<Confidence, IconName> = {
+  low: 'signal-cellular-1',
+  medium: 'signal-cellular-2',
+  high: 'signal-cellular-3',
 };
 
 type Props = {outlook: RoomOutlook};
@@ -32,7 +32,13 @@ function RoomPrediction({outlook: {runOut, prediction}}: Props): ReactNode {
     <Card
       title="Prediction"
       accessory={
-        runOut && <Badge {...CONFIDENCE_LOOKS[confidence]} tone="info" />
+        runOut && (
+          <Badge
+            text={CONFIDENCE_TEXT[confidence]}
+            icon={CONFIDENCE_ICONS[confidence]}
+            tone="info"
+          />
+        )
       }>
       <Forecast
         runOut={runOut}

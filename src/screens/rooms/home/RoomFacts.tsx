@@ -9,7 +9,13 @@ import {useFormat, useToday} from '../../../context/AppContext';
 import type {RoomOutlook} from '../../../domain/outlook';
 import {rollsText} from '../../../utils/words';
 import {StockBar} from '../StockBar';
-import {countText, estimateText, runOutText} from '../stockText';
+import {
+  CONFIDENCE_TEXT,
+  countText,
+  estimateText,
+  isEstimated,
+  runOutText,
+} from '../stockText';
 
 /** With less than this at normal text size, the card's button moves underneath. */
 const NARROWEST = 160;
@@ -23,11 +29,12 @@ export function RoomFacts({outlook}: Props): ReactNode {
   const today = useToday();
   const {fontScale} = useWindowDimensions();
 
-  const {room, rollsLeft, state, runOut} = outlook;
+  const {room, rollsLeft, state, runOut, prediction} = outlook;
   const estimate = estimateText(outlook, format);
   const threshold = `Low at ${room.threshold}`;
   const forecast = forecastText(outlook);
   const date = runOut && state !== 'out' && format.day(runOut.day, today);
+  const confidence = date && CONFIDENCE_TEXT[prediction.confidence];
   const spoken = [
     room.name,
     estimate ?? rollsText(rollsLeft),
@@ -35,6 +42,7 @@ export function RoomFacts({outlook}: Props): ReactNode {
     threshold,
     forecast,
     date,
+    confidence,
   ];
   const open = (): void => navigation.navigate('RoomDetail', {roomId: room.id});
 
@@ -61,6 +69,11 @@ export function RoomFacts({outlook}: Props): ReactNode {
         <AppText style={styles.text}>{forecast}</AppText>
         {date && <AppText color="secondaryText">{date}</AppText>}
       </Row>
+      {confidence && (
+        <AppText variant="caption" color="secondaryText">
+          {confidence}
+        </AppText>
+      )}
       {estimate && (
         <AppText variant="caption" color="secondaryText">
           {estimate}
@@ -70,11 +83,15 @@ export function RoomFacts({outlook}: Props): ReactNode {
   );
 }
 
-function forecastText({room, state, runOut}: RoomOutlook): string {
+function forecastText(outlook: RoomOutlook): string {
+  const {room, state, runOut} = outlook;
   if (room.isStorage && !runOut) {
     return 'Storage';
   }
-  return state === 'out' && runOut ? 'Has run out' : runOutText(runOut);
+  if (state === 'out' && runOut) {
+    return isEstimated(outlook) ? 'Has probably run out' : 'Has run out';
+  }
+  return runOutText(runOut);
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import type {Day} from '../../../types/records';
 import type {Format} from '../../../utils/format';
 import {sum} from '../../../utils/lists';
 import {inDaysText, plural, rollsText} from '../../../utils/words';
+import {isEstimated} from '../stockText';
 
 type Summary = {lead: string; figure: string; detail: string};
 
@@ -19,7 +20,9 @@ export function summaryText(
     const where =
       empty.length === 1 ? empty[0].room.name : plural(empty.length, 'room');
     return {
-      lead: 'Paper has run out',
+      lead: empty.every(isEstimated)
+        ? 'Paper has probably run out'
+        : 'Paper has run out',
       figure: 'Time to restock',
       detail: `No rolls left in ${where}`,
     };
