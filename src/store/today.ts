@@ -15,9 +15,17 @@ export function watchToday(app: AppStore): () => void {
   }
 
   refresh();
-  const stopListening = system.onForeground(refresh);
+  const stops = [
+    system.onForeground(refresh),
+    // Nothing announces a change of the clock or the zone, so each action checks.
+    app.subscribe(({today, households}, before) => {
+      if (households !== before.households && today !== dayAt(clock.now())) {
+        refresh();
+      }
+    }),
+  ];
   return () => {
     clearTimeout(midnightTimer);
-    stopListening();
+    stops.forEach(stop => stop());
   };
 }
