@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {makeStyles} from '@rneui/themed';
-import {useCallback, useRef, type ReactNode} from 'react';
+import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {AccessibilityInfo, View, type Text} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes} from '../context/theme';
@@ -35,9 +35,11 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const heading = useRef<Text>(null);
+  const [hasOpened, setHasOpened] = useState(false);
 
-  function moveScreenReaderIn(index: number): void {
+  function finishOpening(index: number): void {
     if (index === OPEN && heading.current) {
+      setHasOpened(true);
       AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
     }
   }
@@ -50,10 +52,11 @@ export function SheetPanel({
         appearsOnIndex={OPEN}
         disappearsOnIndex={CLOSED}
         pressBehavior={OPEN}
-        onPress={onAskToClose}
+        // Or the second half of a double tap closes what the first opened.
+        onPress={hasOpened ? onAskToClose : undefined}
       />
     ),
-    [onAskToClose],
+    [hasOpened, onAskToClose],
   );
 
   return (
@@ -64,7 +67,7 @@ export function SheetPanel({
       accessibilityLabel={null}
       topInset={insets.top + sizes.gap}
       enablePanDownToClose={canSwipeAway}
-      onChange={moveScreenReaderIn}
+      onChange={finishOpening}
       onClose={onSwipedAway}
       backdropComponent={renderBackdrop}
       backgroundComponent={Background}
