@@ -1,9 +1,10 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
 import {FormPage} from '../../components/form/FormPage';
+import {PillButton} from '../../components/PillButton';
 import {ProgressBar} from '../../components/ProgressBar';
+import {Row} from '../../components/Row';
 import {useOutlook} from '../../context/AppContext';
 import type {ScreenProps} from '../../navigation/types';
 import {CountForm} from './CountForm';
@@ -38,9 +39,13 @@ export function CountRollsScreen({
     <FormPage>
       {walk.length > 1 && (
         <View style={styles.progress}>
-          <AppText
-            variant="label"
-            color="secondaryText">{`Room ${step} of ${walk.length}`}</AppText>
+          <Row spread>
+            <AppText
+              variant="label"
+              color="secondaryText">{`Room ${step} of ${walk.length}`}</AppText>
+            {/* Up here, out of reach of a double tap on Save. */}
+            <PillButton title="Skip this room" onPress={moveOn} />
+          </Row>
           <ProgressBar fraction={step / walk.length} />
         </View>
       )}
@@ -51,9 +56,6 @@ export function CountRollsScreen({
         onSaved={moveOn}
         onUndone={comeBack}
       />
-      {walk.length > 1 && (
-        <Button title="Skip this room" variant="secondary" onPress={moveOn} />
-      )}
     </FormPage>
   );
 }
