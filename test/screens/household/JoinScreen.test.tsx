@@ -42,6 +42,7 @@ test.each([
     text => `[10/03, 12:01] Ann: Join us! ${text} See you`,
   ],
   ['wrapped by a mail program', text => text.replace(/.{60}/g, '$&\r\n')],
+  ['quoted in a reply', text => `> ${text.replace(/.{60}/g, '$&\n> ')}`],
 ])('an invite %s can be pasted whole', async (_, asReceived) => {
   const {invite} = await openJoin();
   await paste(asReceived(invite));
