@@ -75,7 +75,8 @@ type RowProps = {household: Household; onChoose(): void; onEdit(): void};
 
 function HouseholdRow({household, onChoose, onEdit}: RowProps): ReactNode {
   const isActive = useHousehold(active => active.id === household.id);
-  const isShared = useAppState(({sharing}) => sharing.has(household.id));
+  const phase = useAppState(({sharing}) => sharing.get(household.id)?.phase);
+  const isShared = phase !== undefined && phase !== 'removed';
   const outlook = outlookOf(household, useToday());
   const {name} = detailsOf(household);
   const state = homeStateOf(outlook);
