@@ -1,5 +1,5 @@
 import {useEffect, useState, type ReactNode} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {announce} from '../../components/announce';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Leave} from '../../components/Leave';
@@ -21,7 +21,7 @@ export function InviteScreen({navigation}: ScreenProps<'Invite'>): ReactNode {
 
   useEffect(() => {
     if (news) {
-      AccessibilityInfo.announceForAccessibility(news);
+      announce(news);
     }
   }, [news]);
 

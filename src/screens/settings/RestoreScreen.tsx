@@ -1,6 +1,5 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
-import {announce} from '../../components/announce';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -8,9 +7,9 @@ import {EmptyState} from '../../components/EmptyState';
 import {Page} from '../../components/Page';
 import {ProgressBar} from '../../components/ProgressBar';
 import {showToast} from '../../components/toast';
+import {useRefusal} from '../../components/useRefusal';
 import {useAction} from '../../context/AppContext';
 import type {Backup} from '../../domain/backup';
-import {RuleError} from '../../domain/ruleError';
 import type {ScreenProps} from '../../navigation/types';
 import type {AppStore} from '../../store/appStore';
 import {pickBackup, restoreBackup} from '../../store/restoreActions';
@@ -21,7 +20,7 @@ export function RestoreScreen({navigation}: ScreenProps<'Restore'>): ReactNode {
   const run = useAction();
   const {fraction, track} = useProgress();
   const [backup, setBackup] = useState<Backup | null>(null);
-  const [problem, setProblem] = useState<string>();
+  const {refusal, attempt} = useRefusal();
   const [isRestored, setIsRestored] = useState(false);
   const isBusy = fraction !== undefined;
 
@@ -37,16 +36,9 @@ export function RestoreScreen({navigation}: ScreenProps<'Restore'>): ReactNode {
 
   async function chooseFile(app: AppStore): Promise<void> {
     setBackup(null);
-    setProblem(undefined);
-    try {
-      await track(onProgress => pickBackup(app, onProgress).then(setBackup));
-    } catch (error) {
-      if (!(error instanceof RuleError)) {
-        throw error;
-      }
-      setProblem(error.message);
-      announce(error.message);
-    }
+    await attempt(() =>
+      track(onProgress => pickBackup(app, onProgress).then(setBackup)),
+    );
   }
 
   function restore(app: AppStore, chosen: Backup): Promise<void> {
@@ -86,8 +78,8 @@ export function RestoreScreen({navigation}: ScreenProps<'Restore'>): ReactNode {
   }
   return (
     <Page>
-      {!!problem && (
-        <Banner tone="out" icon="file-alert-outline" message={problem} />
+      {!!refusal && (
+        <Banner tone="out" icon="file-alert-outline" message={refusal} />
       )}
       <EmptyState
         icon="backup-restore"
