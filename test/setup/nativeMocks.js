@@ -1,5 +1,5 @@
-import {jest} from '@jest/globals';
-import {configure} from '@testing-library/react-native';
+import {afterEach, jest} from '@jest/globals';
+import {cleanupAsync, configure} from '@testing-library/react-native/pure';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -18,3 +18,7 @@ console.warn = (message, ...details) => {
 };
 
 configure({asyncUtilTimeout: 15_000});
+
+// The library's own clean-up first waits a turn, in which the timers of tabs,
+// lists and sheets would redraw outside act().
+afterEach(cleanupAsync);
