@@ -25,8 +25,8 @@ jest.mock('../src/services/firebaseSettings', () => ({
 const mockLoaded: string[] = [];
 jest.mock('@shopify/react-native-skia', () => mockLoaded.push('Skia'));
 jest.mock('victory-native', () => mockLoaded.push('victory-native'));
-jest.mock('react-native-nitro-modules', () => mockLoaded.push('the camera'));
-jest.mock('@firebase/app', () => mockLoaded.push('Firebase'));
+jest.mock('react-native-vision-camera', () => mockLoaded.push('the camera'));
+jest.mock('firebase/app', () => mockLoaded.push('Firebase'));
 
 async function launch() {
   const register = jest.spyOn(AppRegistry, 'registerComponent');
