@@ -1,3 +1,4 @@
+import {BottomSheetBackdrop} from '@gorhom/bottom-sheet';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
@@ -83,6 +84,14 @@ test('"Close" gives the screen back', async () => {
   await tap('Close');
 
   expect(screen.getByText('Shopping list')).toBeOnTheScreen();
+});
+
+test('ignores a tap beside it while it slides in', async () => {
+  await settle(() =>
+    fireEvent.press(screen.UNSAFE_getByType(BottomSheetBackdrop.type)),
+  );
+
+  expect(screen.getByText('Check off')).toBeOnTheScreen();
 });
 
 test('closes on Android’s back button', async () => {
