@@ -36,7 +36,7 @@ export function OnboardingScreen({
         </AppText>
         <SubmitButton title="Get started" />
       </Form>
-      <Group title="Already using Spareroll?">
+      <Group title="Got an invite or a backup?">
         <ListRow
           icon="qrcode-scan"
           title="Join a household"
