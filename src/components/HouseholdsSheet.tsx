@@ -12,7 +12,6 @@ import {outlookOf} from '../domain/outlook';
 import {switchHousehold} from '../store/householdActions';
 import {householdsByName} from '../store/selectors';
 import type {Household} from '../types/household';
-import {sum} from '../utils/lists';
 import {plural, rollsText} from '../utils/words';
 import {Button} from './Button';
 import {Group} from './Group';
@@ -80,11 +79,10 @@ function HouseholdRow({household, onChoose, onEdit}: RowProps): ReactNode {
   const outlook = outlookOf(household, useToday());
   const {name} = detailsOf(household);
   const state = homeStateOf(outlook);
-  const rolls = sum(outlook.rooms.map(room => room.rollsLeft));
   const rooms = outlook.rooms.length;
   const stock =
     rooms > 0
-      ? `${rollsText(rolls)} in ${plural(rooms, 'room')}`
+      ? `${rollsText(outlook.rollsLeft)} in ${plural(rooms, 'room')}`
       : 'No rooms yet';
   // A joined home may well have the same name as one's own.
   const subtitle = isShared ? `Shared, ${stock.toLowerCase()}` : stock;

@@ -7,6 +7,7 @@ import type {AwayDays} from './away';
 import {toDayNumber} from './days';
 import type {DayNumber} from './days';
 import {estimateOf} from './estimate';
+import {pooledEstimateOf} from './pool';
 import {predict, runOutOf} from './prediction';
 import type {Prediction, RunOut} from './prediction';
 import {logOf, tallyOf} from './roomLog';
@@ -33,6 +34,7 @@ export interface Outlook {
   /** Without the archived rooms. */
   rooms: RoomOutlook[];
   hasStorage: boolean;
+  rollsLeft: number;
   dailyRate: number;
   runOut?: RunOut;
 }
@@ -46,11 +48,13 @@ export const outlookOf = memoize((household: Household, day: Day): Outlook => {
   const hasStorage = rooms.some(({room}) => room.isStorage);
   const dailyRate = sum(rooms.map(room => room.prediction.dailyRate));
   // A home with storage moves rolls around, so they all count as one stock.
-  const allRolls = sum(rooms.map(room => room.estimate));
+  const rolls = hasStorage
+    ? pooledEstimateOf(rooms, today, away)
+    : sum(rooms.map(room => room.rollsLeft));
   const runOut = hasStorage
-    ? runOutOf(allRolls, dailyRate, today, away)
+    ? runOutOf(rolls, dailyRate, today, away)
     : firstToRunOut(rooms)?.runOut;
-  return {rooms, hasStorage, dailyRate, runOut};
+  return {rooms, hasStorage, rollsLeft: Math.round(rolls), dailyRate, runOut};
 });
 
 export function firstToRunOut(rooms: RoomOutlook[]): RoomOutlook | undefined {

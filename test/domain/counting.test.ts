@@ -1,4 +1,5 @@
 import {addRoom, editRoom} from '../../src/store/roomActions';
+import {activeOutlook} from '../../src/store/selectors';
 import {countRolls, logRestock, logUse} from '../../src/store/stockActions';
 import {logDaily, openHome, outlookIn, passDays} from '../support/store';
 
@@ -139,5 +140,38 @@ test('silent days after a count do not raise the confidence', async () => {
   expect(outlook().prediction).toMatchObject({
     sampleDays: 14,
     confidence: 'medium',
+  });
+});
+
+describe('with 20 more rolls in storage', () => {
+  async function withCloset() {
+    const {app} = await countedTwice();
+    const closet = addRoom(app, {
+      name: 'Closet',
+      rolls: 20,
+      threshold: 4,
+      isStorage: true,
+    });
+    return {app, closet, home: () => activeOutlook(app.getState())};
+  }
+
+  test.each([0, 40])(
+    'the home’s date is the same after %i silent days',
+    async days => {
+      const {app, home} = await withCloset();
+
+      passDays(app, days);
+
+      expect(home().runOut.day).toBe('2027-05-27');
+    },
+  );
+
+  test('a purchase counts in full after the home’s estimate ran out', async () => {
+    const {app, closet, home} = await withCloset();
+    passDays(app, 100);
+
+    logRestock(app, closet, 24);
+
+    expect(home().rollsLeft).toBe(24);
   });
 });

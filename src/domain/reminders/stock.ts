@@ -1,7 +1,7 @@
-import {sum} from '../../utils/lists';
 import {toDayNumber} from '../days';
 import type {DayNumber} from '../days';
 import type {Outlook, RoomOutlook} from '../outlook';
+import {lastRollsBrought} from '../pool';
 import type {RunOut} from '../prediction';
 
 /** Rolls that run out together: one room's, or all of a home's with storage. */
@@ -19,27 +19,29 @@ export function stockWatchedBy(
 ): Stock | undefined {
   if (!home.hasStorage) {
     const restockId = room.tally.lastRestock?.id;
-    return stockOf([room], room.prediction.dailyRate, room.runOut, restockId);
+    return stockOf(
+      room.rollsLeft,
+      room.prediction.dailyRate,
+      room.runOut,
+      restockId,
+    );
   }
   if (room !== home.rooms.find(other => other.room.isStorage)) {
     return undefined;
   }
-  const [lastRestock] = home.rooms
-    .flatMap(({tally}) => tally.lastRestock ?? [])
-    .filter(event => event.kind !== 'move')
-    .sort((a, b) => b.order - a.order);
-  return stockOf(home.rooms, home.dailyRate, home.runOut, lastRestock?.id);
+  const restockId = lastRollsBrought(home.rooms)?.id;
+  return stockOf(home.rollsLeft, home.dailyRate, home.runOut, restockId);
 }
 
 function stockOf(
-  rooms: RoomOutlook[],
+  rolls: number,
   dailyRate: number,
   runOut: RunOut | undefined,
   restockId: string = 'none',
 ): Stock | undefined {
   return (
     runOut && {
-      rolls: sum(rooms.map(room => room.rollsLeft)),
+      rolls,
       dailyRate,
       runOutDay: toDayNumber(runOut.day),
       restockId,

@@ -1,20 +1,18 @@
 import {firstToRunOut, type Outlook} from '../../../domain/outlook';
 import type {Day} from '../../../types/records';
 import type {Format} from '../../../utils/format';
-import {sum} from '../../../utils/lists';
 import {inDaysText, plural, rollsText} from '../../../utils/words';
 import {isEstimated} from '../stockText';
 
 type Summary = {lead: string; figure: string; detail: string};
 
 export function summaryText(
-  {rooms, runOut, hasStorage}: Outlook,
+  {rooms, rollsLeft, runOut, hasStorage}: Outlook,
   format: Format,
   today: Day,
 ): Summary {
-  const total = sum(rooms.map(room => room.rollsLeft));
   const empty = rooms.filter(room => room.state === 'out');
-  const hasRunOut = hasStorage ? total === 0 : empty.length > 0;
+  const hasRunOut = hasStorage ? rollsLeft === 0 : empty.length > 0;
 
   if (hasRunOut) {
     const where =
@@ -38,7 +36,7 @@ export function summaryText(
   const basis =
     first && rooms.length > 1 && !hasStorage
       ? `${first.room.name} first`
-      : `${rollsText(total)} in all`;
+      : `${rollsText(rollsLeft)} in all`;
   return {
     lead: 'Paper runs out',
     figure: inDaysText(runOut.daysLeft),
