@@ -1,7 +1,8 @@
-import type {LogPage, RoomLog} from '../types/household';
+import type {Household, LogPage, RoomLog} from '../types/household';
 import type {UsageEvent} from '../types/records';
 import {memoize} from '../utils/memoize';
 import {countAfter} from './replay';
+import {eventsOf} from './roomLog';
 
 export interface HistoryEntry {
   event: UsageEvent;
@@ -19,6 +20,14 @@ export function latestEntries(log: RoomLog, limit: number): HistoryEntry[] {
     entries.push(...entriesOn(log[page], log[page - 1]));
   }
   return entries.slice(0, limit);
+}
+
+/** The restock, or the two halves of the move, that was recorded with a count. */
+export function topUpOf(household: Household, count: UsageEvent): UsageEvent[] {
+  return [...household.logs.values()]
+    .flatMap(eventsOf)
+    .filter(({at, deviceId}) => at === count.at && deviceId === count.deviceId)
+    .filter(({kind}) => kind === 'restock' || kind === 'move');
 }
 
 const entriesOn = memoize(

@@ -1,9 +1,11 @@
 import {v4 as newId} from 'uuid';
+import {topUpOf} from '../domain/history';
 import {countOf} from '../domain/roomLog';
 import {checkCanAdd, checkCanTake, requireRoom} from '../domain/rooms';
 import {RuleError} from '../domain/ruleError';
 import type {EventDraft} from '../types/change';
 import type {Household} from '../types/household';
+import type {UsageEvent} from '../types/records';
 import {rollsText} from '../utils/words';
 import type {AppStore} from './appStore';
 import {commit} from './commit';
@@ -68,6 +70,13 @@ export function countRolls(app: AppStore, count: Count): Undo {
   ]);
 }
 
+/** Takes back a mistaken use or count, which would skew the rate for weeks. */
+export function deleteEntry(app: AppStore, event: UsageEvent): void {
+  const household = activeHousehold(app.getState());
+  const topUp = event.kind === 'count' ? topUpOf(household, event) : [];
+  deleteEvents(app, household.id, [event, ...topUp]);
+}
+
 function topUpEvents(
   household: Household,
   {roomId, found, left, fromRoomId}: Count,
@@ -103,6 +112,14 @@ function commitEvents(
   events: EventDraft[],
 ): Undo {
   commit(app, household.id, {events});
+  return () => deleteEvents(app, household.id, events);
+}
+
+function deleteEvents(
+  app: AppStore,
+  householdId: string,
+  events: EventDraft[],
+): void {
   const deletions = events.map(({id, roomId}) => ({id, roomId}));
-  return () => commit(app, household.id, {deletions});
+  commit(app, householdId, {deletions});
 }

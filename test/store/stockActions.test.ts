@@ -1,6 +1,7 @@
 import {addRoom, deleteRoom} from '../../src/store/roomActions';
 import {
   countRolls,
+  deleteEntry,
   logRestock,
   logUse,
   moveRolls,
@@ -141,6 +142,14 @@ describe('a count', () => {
     expect(() =>
       countRolls(app, {roomId: bath, found: 0, left: 21, fromRoomId: closet}),
     ).toThrow('Closet has only 20 rolls.');
+  });
+
+  test('that is deleted later takes its top-up with it', () => {
+    countRolls(app, {roomId: bath, found: 0, left: 6, fromRoomId: closet});
+
+    deleteEntry(app, eventsIn(app, bath)[1]);
+
+    expect(closetAndBath()).toEqual([20, 1]);
   });
 
   test('cannot leave fewer than were found', () => {

@@ -135,3 +135,14 @@ test('a room that is deleted while open offers the way home', async () => {
 
   expect(cardOf('Guest bath')).toBeOnTheScreen();
 });
+
+test('a mistaken use can be deleted from the history', async () => {
+  await renderHome([MAIN_BATH]);
+  await openRoom('Main bath');
+  await tap('−1 used');
+
+  await tap('Delete entry: Used 1 roll');
+  await tap('Delete');
+
+  expect(screen.getByText('8 rolls')).toBeOnTheScreen();
+});

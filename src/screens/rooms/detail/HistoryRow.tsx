@@ -8,6 +8,7 @@ import {sizes} from '../../../context/theme';
 import {dayAt} from '../../../domain/days';
 import type {HistoryEntry} from '../../../domain/history';
 import {rollsText} from '../../../utils/words';
+import {DeleteEntryButton} from './DeleteEntryButton';
 
 type Props = {entry: HistoryEntry; isFirst: boolean; isLast: boolean};
 
@@ -19,19 +20,29 @@ export const HistoryRow = memo(function RowOfHistory({
   const styles = useStyles();
   const format = useFormat();
   const today = useToday();
-  const {at, byMemberId = ''} = entry.event;
+  const {at, kind, byMemberId = ''} = entry.event;
   const who = useHousehold(
     household => household.members.get(byMemberId)?.displayName,
   );
   const day = dayAt(at) === today ? 'Today' : format.day(dayAt(at), today);
+  const {icon, title} = whatHappened(entry);
+  const feedsPrediction = kind === 'use' || kind === 'count';
 
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       <ListRow
-        {...whatHappened(entry)}
+        icon={icon}
+        title={title}
         subtitle={[day, format.time(at), who].filter(Boolean).join(' · ')}
         value={`${entry.countAfter} left`}
         iconColor={entry.change > 0 ? 'ok' : 'secondaryText'}
+        accessory={
+          <View style={styles.action}>
+            {feedsPrediction && (
+              <DeleteEntryButton event={entry.event} title={title} />
+            )}
+          </View>
+        }
       />
     </View>
   );
@@ -72,6 +83,7 @@ const useStyles = makeStyles(({colors}) => ({
     borderTopWidth: 0,
     borderColor: colors.border,
   },
+  action: {width: sizes.touchTarget, marginHorizontal: -sizes.gap},
   first: {
     borderTopWidth: 1,
     borderTopLeftRadius: sizes.radius,
