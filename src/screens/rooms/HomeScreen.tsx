@@ -15,12 +15,16 @@ import {RoomCard} from './home/RoomCard';
 import {RunOutSummary} from './home/RunOutSummary';
 import {StockTools} from './StockTools';
 
+/** The cards come first, unless they would push Count and Move far out of reach. */
+const MOST_ROOMS_ABOVE_TOOLS = 5;
+
 /** Only the cards and the summary read the counts, so a tap leaves the list itself alone. */
 export function HomeScreen({navigation}: TabProps<'Home'>): ReactNode {
   const padding = usePagePadding({hasAddButton: true});
   const householdId = useHousehold(household => household.id);
   const rooms = useHousehold(household => activeRooms(household.rooms));
   const isBehind = useAppState(isCatchingUp);
+  const isLongList = rooms.length > MOST_ROOMS_ABOVE_TOOLS;
   const openNewRoom = (): void => navigation.navigate('RoomForm');
 
   return (
@@ -33,10 +37,10 @@ export function HomeScreen({navigation}: TabProps<'Home'>): ReactNode {
         contentContainerStyle={padding}
         ListHeaderComponent={
           rooms.length > 0 ? (
-            <View style={styles.header}>
+            <View style={styles.stack}>
               {isBehind ? <CatchUpCard /> : <RunOutSummary />}
               <RemindersOffBanner />
-              <StockTools />
+              {isLongList && <StockTools />}
             </View>
           ) : null
         }
@@ -52,7 +56,12 @@ export function HomeScreen({navigation}: TabProps<'Home'>): ReactNode {
             />
           )
         }
-        ListFooterComponent={ArchiveLink}
+        ListFooterComponent={
+          <View style={styles.stack}>
+            {rooms.length > 0 && !isLongList && <StockTools />}
+            <ArchiveLink />
+          </View>
+        }
       />
       <AddButton label="Add room" onPress={openNewRoom} />
     </>
@@ -64,5 +73,5 @@ function renderCard({item}: {item: Room}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {gap: sizes.gap},
+  stack: {gap: sizes.gap},
 });

@@ -34,7 +34,8 @@ export function RoomFacts({outlook}: Props): ReactNode {
   const threshold = `Low at ${room.threshold}`;
   const forecast = forecastText(outlook);
   const date = runOut && state !== 'out' && format.day(runOut.day, today);
-  const confidence = date && CONFIDENCE_TEXT[prediction.confidence];
+  const isUnsure = prediction.confidence !== 'high';
+  const confidence = date && isUnsure && CONFIDENCE_TEXT[prediction.confidence];
   const spoken = [
     room.name,
     estimate ?? rollsText(rollsLeft),
