@@ -3,9 +3,7 @@ import {renderApp} from '../support/renderApp';
 import {cardOf, MAIN_BATH, openRoom, renderHome} from '../support/rooms';
 import {itemsIn} from '../support/shopping';
 import {eventsIn, logDaily, restart} from '../support/store';
-import {fill, openTab, settle, tap} from '../support/user';
-
-jest.useFakeTimers();
+import {fill, openTab, tap, wait} from '../support/user';
 
 test('check 1: onboarding leads to one card with 8 rolls, state ok', async () => {
   await renderApp();
@@ -39,7 +37,7 @@ test('check 2: one tap takes 5 rolls to 4, marks the room low and lists it', asy
 test('check 3: Undo within 5 s restores the count and dismisses the item', async () => {
   await renderHome([{...MAIN_BATH, rolls: 5}]);
   await tap('Use one roll in Main bath');
-  await settle(() => jest.advanceTimersByTime(4900));
+  await wait(4900);
 
   await tap('Undo');
 

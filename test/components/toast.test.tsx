@@ -3,19 +3,13 @@ import {showToast, toastFailure} from '../../src/components/toast';
 import {RuleError} from '../../src/domain/ruleError';
 import {renderScreen} from '../support/renderScreen';
 import {announcements} from '../support/screenReader';
-import {settle, tap} from '../support/user';
+import {settle, tap, wait} from '../support/user';
 
 const undoButton = () => screen.queryByRole('button', {name: 'Undo'});
-const wait = (ms: number) => settle(() => jest.advanceTimersByTime(ms));
 const offerUndo = (onUndo = jest.fn()) =>
   settle(() => showToast('Used one roll', {onUndo}));
 
-beforeEach(async () => {
-  jest.useFakeTimers();
-  await renderScreen(null);
-});
-
-afterEach(() => jest.useRealTimers());
+beforeEach(() => renderScreen(null));
 
 test('Undo stays for five seconds', async () => {
   await offerUndo();

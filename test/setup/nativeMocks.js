@@ -1,5 +1,4 @@
-import {afterEach, jest} from '@jest/globals';
-import {cleanupAsync, configure} from '@testing-library/react-native/pure';
+import {jest} from '@jest/globals';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -16,9 +15,3 @@ console.warn = (message, ...details) => {
     warn(message, ...details);
   }
 };
-
-configure({asyncUtilTimeout: 15_000});
-
-// The library's own clean-up first waits a turn, in which the timers of tabs,
-// lists and sheets would redraw outside act().
-afterEach(cleanupAsync);

@@ -6,8 +6,6 @@ import {fill, openTab} from './user';
 
 /** Starts the app with a household called Maple Street, on its List tab. */
 export async function openList(furnish?: (app: AppStore) => unknown) {
-  // Keeps the sheet's and the badge's animations from running between steps.
-  jest.useFakeTimers();
   const started = await renderApp({
     seed: app => {
       addHousehold(app, 'Maple Street');

@@ -11,6 +11,10 @@ export async function settle(happening?: () => unknown) {
   });
 }
 
+/** Moves the timers on, which otherwise stand still. */
+export const wait = (milliseconds: number) =>
+  settle(() => jest.advanceTimersByTime(milliseconds));
+
 async function press(role: string, name: Name) {
   fireEvent.press(await screen.findByRole(role, {name}));
   await settle();

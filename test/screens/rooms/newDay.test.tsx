@@ -1,9 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {cardOf, MAIN_BATH, renderHome} from '../../support/rooms';
 import {logDaily, type TestStore} from '../../support/store';
-import {settle, tap} from '../../support/user';
-
-jest.useFakeTimers();
+import {settle, tap, wait} from '../../support/user';
 
 /** Leaves 10 rolls, a minute before the end of 16 March. */
 function aRollADay(app: TestStore, [roomId]: string[]) {
@@ -16,7 +14,7 @@ test('the run-out date moves on at midnight', async () => {
   expect(cardOf('Main bath')).toHaveAccessibleName(/in 10 days, Fri, Mar 26,/);
 
   services.clock.advance({minutes: 1});
-  await settle(() => jest.advanceTimersByTime(60_000));
+  await wait(60_000);
 
   expect(cardOf('Main bath')).toHaveAccessibleName(/in 10 days, Sat, Mar 27,/);
 });

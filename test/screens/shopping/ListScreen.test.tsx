@@ -9,7 +9,7 @@ import {
   purchasesIn,
 } from '../../support/shopping';
 import {openList} from '../../support/shoppingScreens';
-import {choose, fill, settle, tap} from '../../support/user';
+import {choose, fill, tap, wait} from '../../support/user';
 
 function addThreeBaths(app: AppStore) {
   const defaultProductId = addSixPack(app, {
@@ -20,8 +20,6 @@ function addThreeBaths(app: AppStore) {
   addLowBath(app, {name: 'Kids', rolls: 3, defaultProductId});
   addLowBath(app, {name: 'Guest', rolls: 2, defaultProductId});
 }
-
-const pause = () => settle(() => jest.advanceTimersByTime(1000));
 
 test('an empty list says “All stocked.”', async () => {
   await openList();
@@ -62,7 +60,7 @@ describe('a tick', () => {
   test('is ignored when it is the second half of a double tap on Save', async () => {
     const {app} = await openList(addThreeBaths);
     await tap(/^Main bath, 4 rolls, Low ·/);
-    await pause();
+    await wait(1000);
     await tap('Save');
     await tap('Check off Kids');
     expect(purchasesIn(app)).toHaveLength(1);
@@ -71,7 +69,7 @@ describe('a tick', () => {
   test('books again after a moment', async () => {
     const {app} = await openList(addThreeBaths);
     await tap('Check off Main bath');
-    await pause();
+    await wait(1000);
     await tap('Check off Kids');
     expect(purchasesIn(app)).toHaveLength(2);
   });
