@@ -9,6 +9,7 @@ import {secrets, storage} from '../standIns/storage';
 export interface PhoneControls {
   conditions: typeof conditions;
   tapReminder(target: ReminderTarget): void;
+  finishSaving(): Promise<void>;
   reset(): Promise<void>;
   loadSample(): Promise<void>;
 }
@@ -17,6 +18,16 @@ declare global {
   interface Window {
     phone: PhoneControls;
   }
+}
+
+/** A read queues behind the write under way, so two equal reads mean that none is left. */
+async function finishSaving(): Promise<void> {
+  let before: string | undefined;
+  let stored: string | undefined;
+  do {
+    before = stored;
+    stored = JSON.stringify(await storage.getMany(await storage.getAllKeys()));
+  } while (stored !== before);
 }
 
 async function erase(): Promise<void> {
@@ -39,6 +50,7 @@ export function offerControls(stopApp: () => void): void {
   window.phone = {
     conditions,
     tapReminder,
+    finishSaving,
     reset: () => restartAfter(erase),
     loadSample: () => restartAfter(addSample),
   };
