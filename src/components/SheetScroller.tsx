@@ -3,8 +3,12 @@ import {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {useRef, type ReactNode} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
-import type {LayoutChangeEvent} from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import {sizes} from '../context/theme';
 import {usePagePadding} from './usePagePadding';
 

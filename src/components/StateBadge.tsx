@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import type {StockState} from '../domain/rooms';
 import {Badge} from './Badge';
 import type {IconName} from './Icon';
-import type {StockState} from '../domain/rooms';
 
 export const STATE_LOOKS: Record<StockState, {text: string; icon: IconName}> = {
   ok: {text: 'OK', icon: 'check-circle'},

@@ -1,7 +1,9 @@
 import {makeStyles} from '@rneui/themed';
 import type {ReactNode} from 'react';
-import Toast from 'react-native-toast-message';
-import type {ToastConfig, ToastConfigParams} from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
 import {sizes} from '../context/theme';
 import {AppText} from './AppText';
 import {Row} from './Row';

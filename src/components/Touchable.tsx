@@ -1,6 +1,11 @@
 import type {ReactNode} from 'react';
-import {Pressable, StyleSheet} from 'react-native';
-import type {PressableProps, StyleProp, ViewStyle} from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {sizes} from '../context/theme';
 
 type Props = Omit<PressableProps, 'style'> & {style?: StyleProp<ViewStyle>};

@@ -1,6 +1,13 @@
 import {PortalProvider} from '@gorhom/portal';
-import {createContext, useContext, useEffect, useState} from 'react';
-import type {Dispatch, ReactNode, SetStateAction} from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useRequiredContext} from './useRequiredContext';
 

@@ -1,5 +1,10 @@
-import {createTheme, ThemeProvider, useTheme} from '@rneui/themed';
-import type {CreateThemeOptions, ThemeMode} from '@rneui/themed';
+import {
+  createTheme,
+  ThemeProvider,
+  useTheme,
+  type CreateThemeOptions,
+  type ThemeMode,
+} from '@rneui/themed';
 import type {ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
 import {useAppState} from './AppContext';

@@ -2,8 +2,7 @@ import type {Table} from '../types/household';
 import {LIMITS} from '../types/limits';
 import type {Trip} from '../types/records';
 import {memoize} from '../utils/memoize';
-import {toDayNumber} from './days';
-import type {DayNumber} from './days';
+import {toDayNumber, type DayNumber} from './days';
 
 /** The days when the home is empty. Every other day is a home day. */
 export type AwayDays = ReadonlySet<DayNumber>;

@@ -1,11 +1,14 @@
 import {z} from 'zod';
 import {FORMAT_VERSION} from '../types/change';
 import type {Household} from '../types/household';
-import {recordSchema, usageEventSchema} from '../types/records';
-import type {HouseholdRecord, UsageEvent} from '../types/records';
+import {
+  recordSchema,
+  usageEventSchema,
+  type HouseholdRecord,
+  type UsageEvent,
+} from '../types/records';
 import {parseJson} from '../utils/json';
-import {contentsOf} from './contents';
-import type {Contents} from './contents';
+import {contentsOf, type Contents} from './contents';
 import {detailsOf, emptyHousehold} from './household';
 import {mergeRecords} from './merge';
 import {RuleError} from './ruleError';

@@ -3,10 +3,8 @@ import {getDaysInMonth} from 'date-fns/getDaysInMonth';
 import type {Household} from '../types/household';
 import type {Day, Room} from '../types/records';
 import {dateOf, dayAt, shiftDay} from './days';
-import {outlookOf} from './outlook';
-import type {Outlook} from './outlook';
-import {earlierFirst, overlaps, plansOf} from './plans';
-import type {Plan} from './plans';
+import {outlookOf, type Outlook} from './outlook';
+import {earlierFirst, overlaps, plansOf, type Plan} from './plans';
 
 export interface RunOutEntry {
   type: 'runOut';

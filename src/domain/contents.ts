@@ -1,5 +1,4 @@
-import {FORMAT_VERSION} from '../types/change';
-import type {Change} from '../types/change';
+import {FORMAT_VERSION, type Change} from '../types/change';
 import type {Household} from '../types/household';
 import {chunk} from '../utils/lists';
 import {TABLE_NAMES, tableOf} from './household';

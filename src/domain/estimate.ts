@@ -1,8 +1,6 @@
 import type {RoomLog} from '../types/household';
-import {homeDaysBetween} from './away';
-import type {AwayDays} from './away';
-import {dayNumberAt} from './days';
-import type {DayNumber} from './days';
+import {homeDaysBetween, type AwayDays} from './away';
+import {dayNumberAt, type DayNumber} from './days';
 import {countAfter} from './replay';
 import {eventsFromLastCheck, tallyOf} from './roomLog';
 

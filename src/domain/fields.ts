@@ -1,8 +1,12 @@
 import {z} from 'zod';
 import type {Money} from '../types/records';
 import {tidyText} from '../utils/words';
-import {priceAsTyped, readPrice, readWholeNumber} from './typedNumbers';
-import type {Reading} from './typedNumbers';
+import {
+  priceAsTyped,
+  readPrice,
+  readWholeNumber,
+  type Reading,
+} from './typedNumbers';
 
 /** A form field's rule: it takes what was typed and gives the clean value. */
 export type Field<Value> = z.ZodType<Value, string>;

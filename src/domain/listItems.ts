@@ -4,11 +4,9 @@ import type {Household, Table} from '../types/household';
 import type {Day, Product, Room, ShoppingItem} from '../types/records';
 import {compareText} from '../utils/lists';
 import {memoize} from '../utils/memoize';
-import {outlookOf} from './outlook';
-import type {Outlook, RoomOutlook} from './outlook';
+import {outlookOf, type Outlook, type RoomOutlook} from './outlook';
 import {productById} from './products';
-import {rollsShort, spaceIn, suggestedMove} from './topUp';
-import type {SuggestedMove} from './topUp';
+import {rollsShort, spaceIn, suggestedMove, type SuggestedMove} from './topUp';
 
 const AUTO_ITEM_NAMESPACE = '6f1c2b0e-5d0a-4b53-9a37-0c8e4d7f21b6';
 

@@ -2,17 +2,13 @@ import type {Household, RoomLog, Tally} from '../types/household';
 import type {Day, Room} from '../types/records';
 import {sum} from '../utils/lists';
 import {memoize} from '../utils/memoize';
-import {awayDaysOf} from './away';
-import type {AwayDays} from './away';
-import {toDayNumber} from './days';
-import type {DayNumber} from './days';
+import {awayDaysOf, type AwayDays} from './away';
+import {toDayNumber, type DayNumber} from './days';
 import {estimateOf} from './estimate';
 import {pooledEstimateOf} from './pool';
-import {predict, runOutOf} from './prediction';
-import type {Prediction, RunOut} from './prediction';
+import {predict, runOutOf, type Prediction, type RunOut} from './prediction';
 import {logOf, tallyOf} from './roomLog';
-import {activeRooms, stockState} from './rooms';
-import type {StockState} from './rooms';
+import {activeRooms, stockState, type StockState} from './rooms';
 
 /** Where a room stands today and where it is heading. */
 export interface RoomOutlook {

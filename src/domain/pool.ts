@@ -1,9 +1,7 @@
 import type {UsageEvent} from '../types/records';
 import {sum} from '../utils/lists';
-import {homeDaysBetween} from './away';
-import type {AwayDays} from './away';
-import {dayNumberAt} from './days';
-import type {DayNumber} from './days';
+import {homeDaysBetween, type AwayDays} from './away';
+import {dayNumberAt, type DayNumber} from './days';
 import type {RoomOutlook} from './outlook';
 
 /**

@@ -1,12 +1,9 @@
 import type {RoomLog} from '../types/household';
 import type {Day} from '../types/records';
-import {shiftByHomeDays} from './away';
-import type {AwayDays} from './away';
-import {dayNumberAt, fromDayNumber} from './days';
-import type {DayNumber} from './days';
+import {shiftByHomeDays, type AwayDays} from './away';
+import {dayNumberAt, fromDayNumber, type DayNumber} from './days';
 import {tallyOf} from './roomLog';
-import {tappedByDay, untappedByDay} from './usage';
-import type {DayRange} from './usage';
+import {tappedByDay, untappedByDay, type DayRange} from './usage';
 
 const WINDOW_DAYS = 56;
 const MEDIUM_CONFIDENCE_DAYS = 14;

@@ -4,8 +4,7 @@ import {compareText} from '../utils/lists';
 import {memoize} from '../utils/memoize';
 import {tidyText} from '../utils/words';
 import {isSameBarcode} from './barcodes';
-import {bestDeal} from './prices';
-import type {Deal} from './prices';
+import {bestDeal, type Deal} from './prices';
 
 /** "Cloudsoft Quilted" */
 export function productTitle({

@@ -2,10 +2,8 @@ import type {Household} from '../types/household';
 import type {Day} from '../types/records';
 import {groupBy} from '../utils/lists';
 import {memoize} from '../utils/memoize';
-import {basketOf} from './basket';
-import type {Basket} from './basket';
-import {openItemsOf} from './listItems';
-import type {ListItem} from './listItems';
+import {basketOf, type Basket} from './basket';
+import {openItemsOf, type ListItem} from './listItems';
 import {outlookOf} from './outlook';
 
 export interface ShoppingList {

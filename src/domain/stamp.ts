@@ -1,5 +1,10 @@
-import {FORMAT_VERSION} from '../types/change';
-import type {Change, Draft, EventDraft, Unstamped} from '../types/change';
+import {
+  FORMAT_VERSION,
+  type Change,
+  type Draft,
+  type EventDraft,
+  type Unstamped,
+} from '../types/change';
 import type {Household} from '../types/household';
 import type {HouseholdRecord, UsageEvent} from '../types/records';
 import {tableNameOf} from './household';

@@ -2,15 +2,13 @@ import type {Household} from '../types/household';
 import type {Day, Money, Product, Room, Sale, Stockup} from '../types/records';
 import {awayDaysOf, homeDaysBetween, shiftByHomeDays} from './away';
 import {fromDayNumber, toDayNumber} from './days';
-import {firstToRunOut, outlookOf} from './outlook';
-import type {RoomOutlook} from './outlook';
+import {firstToRunOut, outlookOf, type RoomOutlook} from './outlook';
 import {earlierFirst, overlaps} from './plans';
 import type {RunOut} from './prediction';
 import {totalsOf} from './prices';
 import {productById} from './products';
 import {newestPurchasesFirst} from './purchases';
-import {amountToBuy} from './suggestedAmount';
-import type {Amount} from './suggestedAmount';
+import {amountToBuy, type Amount} from './suggestedAmount';
 
 const DAYS_TO_COVER = 30;
 const DAYS_TO_COVER_IN_A_SALE = 60;

@@ -1,8 +1,6 @@
 import type {RoomLog, Shortfall} from '../types/household';
-import {homeDaysBetween} from './away';
-import type {AwayDays} from './away';
-import {dayNumberAt, startOfDayNumber} from './days';
-import type {DayNumber} from './days';
+import {homeDaysBetween, type AwayDays} from './away';
+import {dayNumberAt, startOfDayNumber, type DayNumber} from './days';
 
 /** From `first` to `last`, both included. */
 export interface DayRange {

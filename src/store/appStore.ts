@@ -1,16 +1,13 @@
 import {v4 as newId} from 'uuid';
-import {createStore} from 'zustand/vanilla';
-import type {StoreApi} from 'zustand/vanilla';
+import {createStore, type StoreApi} from 'zustand/vanilla';
 import {dayAt} from '../domain/days';
 import {SyncEngine} from '../sync/engine';
 import type {Household, Table} from '../types/household';
 import type {Day} from '../types/records';
 import type {NotificationPermission, Services} from '../types/services';
-import {defaultSettings} from '../types/settings';
-import type {Settings} from '../types/settings';
+import {defaultSettings, type Settings} from '../types/settings';
 import type {Sharing} from '../types/sharing';
-import {createWriteQueue} from './saving/writeQueue';
-import type {WriteQueue} from './saving/writeQueue';
+import {createWriteQueue, type WriteQueue} from './saving/writeQueue';
 import {createSyncHost} from './sharingHost';
 
 export interface AppState {

@@ -9,14 +9,13 @@ import {
   purchasesSheet,
   roomsSheet,
   usageSheet,
+  type Sheet,
 } from '../domain/csv/sheets';
-import type {Sheet} from '../domain/csv/sheets';
 import {csvLines, csvText} from '../domain/csv/text';
 import {detailsOf} from '../domain/household';
 import type {Household} from '../types/household';
 import type {Day} from '../types/records';
-import {mapSlices} from '../utils/slices';
-import type {OnProgress} from '../utils/slices';
+import {mapSlices, type OnProgress} from '../utils/slices';
 import type {AppStore} from './appStore';
 import {activeHousehold} from './selectors';
 import {changeSettings} from './settingsActions';

@@ -1,10 +1,8 @@
 import {v4 as newId} from 'uuid';
-import {closedRecordOf, openRecordOf} from '../domain/listItems';
-import type {ListItem} from '../domain/listItems';
+import {closedRecordOf, openRecordOf, type ListItem} from '../domain/listItems';
 import type {ShoppingItem} from '../types/records';
 import type {AppStore} from './appStore';
-import {commit} from './commit';
-import type {Undo} from './commit';
+import {commit, type Undo} from './commit';
 import {activeHousehold} from './selectors';
 
 export type NewItem = Pick<

@@ -1,7 +1,5 @@
-import {openItemsOf} from '../domain/listItems';
-import type {ListItem} from '../domain/listItems';
-import {shoppingListOf} from '../domain/shoppingList';
-import type {ShoppingList} from '../domain/shoppingList';
+import {openItemsOf, type ListItem} from '../domain/listItems';
+import {shoppingListOf, type ShoppingList} from '../domain/shoppingList';
 import type {AppState} from './appStore';
 import {activeHousehold} from './selectors';
 

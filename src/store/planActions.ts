@@ -1,12 +1,10 @@
 import {v4 as newId} from 'uuid';
 import {tableNameOf} from '../domain/household';
-import {checkPlan} from '../domain/plans';
-import type {PlanFields} from '../domain/plans';
+import {checkPlan, type PlanFields} from '../domain/plans';
 import {RuleError} from '../domain/ruleError';
 import {suggestionFor} from '../domain/suggestion';
 import type {AppStore} from './appStore';
-import {commit} from './commit';
-import type {Undo} from './commit';
+import {commit, type Undo} from './commit';
 import {activeHousehold} from './selectors';
 
 /** Puts a sale, a stock-up or days away on the calendar. */

@@ -1,12 +1,14 @@
 import {v4 as newId} from 'uuid';
 import {roomsOf, shareOut} from '../domain/basket';
 import {dayAt} from '../domain/days';
-import {closedRecordOf} from '../domain/listItems';
-import type {ListItem} from '../domain/listItems';
+import {closedRecordOf, type ListItem} from '../domain/listItems';
 import {outlookOf} from '../domain/outlook';
 import {productById} from '../domain/products';
-import {isAlreadyCounted, purchaseTime} from '../domain/purchases';
-import type {NewPurchase} from '../domain/purchases';
+import {
+  isAlreadyCounted,
+  purchaseTime,
+  type NewPurchase,
+} from '../domain/purchases';
 import {countOf} from '../domain/roomLog';
 import {checkCanAdd, requireRoom} from '../domain/rooms';
 import {RuleError} from '../domain/ruleError';
@@ -14,8 +16,7 @@ import type {EventDraft, Unstamped} from '../types/change';
 import type {Household} from '../types/household';
 import type {Day, Purchase, ShoppingItem} from '../types/records';
 import type {AppStore} from './appStore';
-import {commit, requireHousehold} from './commit';
-import type {Undo} from './commit';
+import {commit, requireHousehold, type Undo} from './commit';
 import {activeHousehold} from './selectors';
 
 /** Not its rolls or its room: two phones editing those would double the stock. */

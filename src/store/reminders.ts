@@ -1,7 +1,11 @@
 import {shallow} from 'zustand/vanilla/shallow';
 import {planReminders} from '../domain/reminders/plan';
-import {EMPTY_PLAN, reminderPlanSchema} from '../types/reminders';
-import type {PlannedReminder, ReminderPlan} from '../types/reminders';
+import {
+  EMPTY_PLAN,
+  reminderPlanSchema,
+  type PlannedReminder,
+  type ReminderPlan,
+} from '../types/reminders';
 import type {AppState, AppStore} from './appStore';
 import {REMINDERS_KEY} from './saving/keys';
 import {readValues} from './saving/readValues';

@@ -3,12 +3,11 @@ import {
   checkNoRoomIsMissing,
   openBackupText,
   readBackupEntries,
+  type Backup,
 } from '../domain/backup';
-import type {Backup} from '../domain/backup';
 import {freeHomeName} from '../domain/homes';
 import {RuleError} from '../domain/ruleError';
-import {mapSlices} from '../utils/slices';
-import type {OnProgress} from '../utils/slices';
+import {mapSlices, type OnProgress} from '../utils/slices';
 import type {AppStore} from './appStore';
 import {importHousehold} from './householdActions';
 

@@ -5,8 +5,7 @@ import type {Draft, EventDraft} from '../types/change';
 import type {Room} from '../types/records';
 import {comparableName} from '../utils/words';
 import type {AppStore} from './appStore';
-import {commit} from './commit';
-import type {Undo} from './commit';
+import {commit, type Undo} from './commit';
 import {activeHousehold} from './selectors';
 
 type RoomOptions = Pick<Room, 'defaultProductId' | 'capacity' | 'isStorage'>;

@@ -1,6 +1,5 @@
 import {detailsOf, emptyHousehold} from '../domain/household';
-import {outlookOf} from '../domain/outlook';
-import type {Outlook} from '../domain/outlook';
+import {outlookOf, type Outlook} from '../domain/outlook';
 import type {Household, Table} from '../types/household';
 import {compareText} from '../utils/lists';
 import {memoize} from '../utils/memoize';

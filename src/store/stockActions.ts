@@ -8,8 +8,7 @@ import type {Household} from '../types/household';
 import type {UsageEvent} from '../types/records';
 import {rollsText} from '../utils/words';
 import type {AppStore} from './appStore';
-import {commit} from './commit';
-import type {Undo} from './commit';
+import {commit, type Undo} from './commit';
 import {activeHousehold} from './selectors';
 
 export interface Move {

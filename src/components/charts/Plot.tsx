@@ -1,7 +1,13 @@
 import {DashPathEffect} from '@shopify/react-native-skia';
 import {memo, type ReactNode} from 'react';
-import {CartesianChart, Line, Scatter, StackedBar} from 'victory-native';
-import type {ChartBounds, PointsArray} from 'victory-native';
+import {
+  CartesianChart,
+  Line,
+  Scatter,
+  StackedBar,
+  type ChartBounds,
+  type PointsArray,
+} from 'victory-native';
 import {useChartColors, useColors} from '../../context/ThemeContext';
 import {PLOT_INSET} from './scale';
 import type {ChartColumn, ChartKind, ChartSeries} from './types';

@@ -1,5 +1,10 @@
-import {Formik, getIn} from 'formik';
-import type {FormikHelpers, FormikProps, FormikValues} from 'formik';
+import {
+  Formik,
+  getIn,
+  type FormikHelpers,
+  type FormikProps,
+  type FormikValues,
+} from 'formik';
 import {useRef, type ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import type {ZodType} from 'zod';

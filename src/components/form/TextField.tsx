@@ -1,7 +1,6 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import {Input, type InputProps} from '@rneui/themed';
-import {useContext, useRef, useState} from 'react';
-import type {JSX, ReactNode} from 'react';
+import {useContext, useRef, useState, type JSX, type ReactNode} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {SheetContext} from '../../context/SheetContext';
 import {fonts, sizes} from '../../context/theme';

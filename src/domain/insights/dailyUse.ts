@@ -1,14 +1,11 @@
 import type {Household} from '../../types/household';
 import type {Room} from '../../types/records';
 import {sum} from '../../utils/lists';
-import {awayDaysOf} from '../away';
-import type {AwayDays} from '../away';
-import {dayNumberAt} from '../days';
-import type {DayNumber} from '../days';
+import {awayDaysOf, type AwayDays} from '../away';
+import {dayNumberAt, type DayNumber} from '../days';
 import {roomOutlookOf} from '../outlook';
 import {logOf, tallyOf} from '../roomLog';
-import {usedByDay} from '../usage';
-import type {DayRange} from '../usage';
+import {usedByDay, type DayRange} from '../usage';
 
 export interface DayOfUse {
   day: DayNumber;

@@ -2,11 +2,9 @@ import type {Household} from '../../types/household';
 import type {Day} from '../../types/records';
 import type {Weekday} from '../../types/services';
 import type {Period} from './periods';
-import {spendingOf} from './spending';
-import type {Spending} from './spending';
+import {spendingOf, type Spending} from './spending';
 import {usageChangeOf} from './usageChange';
-import {usageTrendOf} from './usageTrend';
-import type {UsageTrend} from './usageTrend';
+import {usageTrendOf, type UsageTrend} from './usageTrend';
 
 export interface Insights {
   usage?: UsageTrend;

@@ -3,12 +3,17 @@ import type {Day, Money, Purchase} from '../../types/records';
 import type {Weekday} from '../../types/services';
 import {groupBy} from '../../utils/lists';
 import {dayNumberAt, startOfDayNumber} from '../days';
-import {isBulk, priceDifference, totalsByBrand, totalsOf} from '../prices';
-import type {BrandTotals, Totals} from '../prices';
+import {
+  isBulk,
+  priceDifference,
+  totalsByBrand,
+  totalsOf,
+  type BrandTotals,
+  type Totals,
+} from '../prices';
 import {newestPurchasesFirst} from '../purchases';
 import type {DayRange} from '../usage';
-import {spansOf, TWELVE_MONTHS} from './periods';
-import type {Period} from './periods';
+import {spansOf, TWELVE_MONTHS, type Period} from './periods';
 
 const DAYS_A_YEAR = 365;
 

@@ -11,10 +11,9 @@ import {
   homeDaysOf,
   openingDayOf,
   withUncountedUse,
+  type DayOfUse,
 } from './dailyUse';
-import type {DayOfUse} from './dailyUse';
-import {spansOf} from './periods';
-import type {Period} from './periods';
+import {spansOf, type Period} from './periods';
 
 const FEWEST_DAYS = 7;
 /** A silence this long, in which this many rolls were due, is a lapse in logging. */

@@ -3,8 +3,7 @@ import type {Day, Room} from '../../types/records';
 import type {Weekday} from '../../types/services';
 import {sum} from '../../utils/lists';
 import {awayDaysOf} from '../away';
-import {toDayNumber} from '../days';
-import type {DayNumber} from '../days';
+import {toDayNumber, type DayNumber} from '../days';
 import {roomsInOrder} from '../rooms';
 import type {DayRange} from '../usage';
 import {
@@ -15,10 +14,8 @@ import {
   openingDayOf,
   withUncountedUse,
 } from './dailyUse';
-import {spansOf} from './periods';
-import type {Period} from './periods';
-import {weekdaysOf} from './weekdays';
-import type {WeekdayUsage} from './weekdays';
+import {spansOf, type Period} from './periods';
+import {weekdaysOf, type WeekdayUsage} from './weekdays';
 
 const FEWEST_DAYS = 7;
 

@@ -1,7 +1,6 @@
 import {daysInWeek} from 'date-fns/constants';
 import type {DayNumber} from '../days';
-import {averageOf} from './dailyUse';
-import type {DayOfUse} from './dailyUse';
+import {averageOf, type DayOfUse} from './dailyUse';
 
 /** How far ahead of the next a weekday has to be to stand out. */
 const CLEAR_LEAD = 1.1;

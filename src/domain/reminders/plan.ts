@@ -4,11 +4,9 @@ import type {ReminderTarget} from '../../types/services';
 import {awayDaysOf} from '../away';
 import {dayAt} from '../days';
 import {detailsOf} from '../household';
-import {outlookOf} from '../outlook';
-import type {RoomOutlook} from '../outlook';
+import {outlookOf, type RoomOutlook} from '../outlook';
 import {stockWatchedBy} from './stock';
-import {noticesFor} from './timing';
-import type {ReminderSettings} from './timing';
+import {noticesFor, type ReminderSettings} from './timing';
 import {wordingOf} from './wording';
 
 /** Android holds no more than this for one app. */

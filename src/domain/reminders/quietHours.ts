@@ -1,6 +1,5 @@
 import type {Settings} from '../../types/settings';
-import {dayNumberAt} from '../days';
-import type {DayNumber} from '../days';
+import {dayNumberAt, type DayNumber} from '../days';
 
 const MORNING = '08:00';
 

@@ -1,5 +1,4 @@
-import {toDayNumber} from '../days';
-import type {DayNumber} from '../days';
+import {toDayNumber, type DayNumber} from '../days';
 import type {Outlook, RoomOutlook} from '../outlook';
 import {lastRollsBrought} from '../pool';
 import type {RunOut} from '../prediction';

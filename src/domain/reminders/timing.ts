@@ -2,8 +2,7 @@ import type {Told} from '../../types/reminders';
 import type {Settings} from '../../types/settings';
 import {dayNumberAt, toDayNumber} from '../days';
 import type {RoomOutlook} from '../outlook';
-import {afterQuietHours, morningOf} from './quietHours';
-import type {QuietHours} from './quietHours';
+import {afterQuietHours, morningOf, type QuietHours} from './quietHours';
 import type {Stock} from './stock';
 
 /** Outlasts the Undo toast, so that a tap taken back reminds nobody. */

@@ -1,9 +1,7 @@
 import type {Reminder} from '../../types/services';
 import {inDaysText, rollsText} from '../../utils/words';
-import {homeDaysBetween} from '../away';
-import type {AwayDays} from '../away';
-import {dayNumberAt} from '../days';
-import type {DayNumber} from '../days';
+import {homeDaysBetween, type AwayDays} from '../away';
+import {dayNumberAt, type DayNumber} from '../days';
 import type {Outlook, RoomOutlook} from '../outlook';
 import {stockState} from '../rooms';
 import {suggestedMove} from '../topUp';

@@ -4,8 +4,11 @@ import {ListRow} from '../../components/ListRow';
 import {useApp, useAppState, useFormat} from '../../context/AppContext';
 import {useIsDark} from '../../context/ThemeContext';
 import {toDayNumber} from '../../domain/days';
-import {clockTimeAt, instantAt} from '../../domain/reminders/quietHours';
-import type {QuietHours} from '../../domain/reminders/quietHours';
+import {
+  clockTimeAt,
+  instantAt,
+  type QuietHours,
+} from '../../domain/reminders/quietHours';
 import {changeSettings} from '../../store/settingsActions';
 
 /** The picker needs a date, and today may be the one that skips an hour. */

@@ -22,8 +22,8 @@ import {
 import type {Purchase} from '../../../types/records';
 import {rollsText} from '../../../utils/words';
 import {receiptSchema} from './purchaseSchemas';
-import {ReceiptFields} from './ReceiptFields';
 import {contentsText} from './purchaseText';
+import {ReceiptFields} from './ReceiptFields';
 
 type Props = {purchase: Purchase; onSaved(): void};
 
