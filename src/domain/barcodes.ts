@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {sum} from '../utils/lists';
-import type {Field} from './fields';
-import {withPlainDigits} from './typedNumbers';
+import type {Field} from './forms/fields';
+import {withPlainDigits} from './forms/typedNumbers';
 
 /** EAN-8 or UPC-E, UPC-A, EAN-13, and the 14 digits on a wholesale case. */
 const BARCODE = /^(\d{8}|\d{12,14})$/;

@@ -1,16 +1,10 @@
-import {z} from 'zod';
 import type {Household, Table} from '../types/household';
 import {LIMITS} from '../types/limits';
 import {comparableName} from '../utils/words';
-import {textField} from './fields';
 import {detailsOf} from './household';
 import type {Outlook} from './outlook';
 import type {StockState} from './rooms';
 import {RuleError} from './ruleError';
-
-export const homeFormSchema = z.object({
-  name: textField(LIMITS.nameLength, 'Give the home a name.'),
-});
 
 /** The state of a home's worst room. */
 export function homeStateOf({rooms}: Outlook): StockState {

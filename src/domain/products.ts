@@ -1,3 +1,4 @@
+import type {Unstamped} from '../types/change';
 import type {Table} from '../types/household';
 import type {Money, Product} from '../types/records';
 import {compareText} from '../utils/lists';
@@ -5,6 +6,8 @@ import {memoize} from '../utils/memoize';
 import {tidyText} from '../utils/words';
 import {isSameBarcode} from './barcodes';
 import {bestDeal, type Deal} from './prices';
+
+export type NewProduct = Omit<Unstamped<Product>, 'id' | 'type'>;
 
 /** "Cloudsoft Quilted" */
 export function productTitle({

@@ -25,6 +25,9 @@ export interface NewPurchase {
   day?: Day;
 }
 
+/** Not its rolls or its room: two phones editing those would double the stock. */
+export type PurchaseEdits = Pick<Purchase, 'pricePaid' | 'store'> & {day: Day};
+
 export const newestPurchasesFirst = memoize(
   (purchases: Table<Purchase>): Purchase[] =>
     [...purchases.values()].sort(

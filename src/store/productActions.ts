@@ -1,15 +1,15 @@
 import {v4 as newId} from 'uuid';
 import {isSameBarcode} from '../domain/barcodes';
-import {productByBarcode, productTitle} from '../domain/products';
+import {
+  productByBarcode,
+  productTitle,
+  type NewProduct,
+} from '../domain/products';
 import {RuleError} from '../domain/ruleError';
-import type {Unstamped} from '../types/change';
 import type {Household} from '../types/household';
-import type {Product} from '../types/records';
 import type {AppStore} from './appStore';
 import {commit} from './commit';
 import {activeHousehold} from './selectors';
-
-export type NewProduct = Omit<Unstamped<Product>, 'id' | 'type'>;
 
 export function addProduct(app: AppStore, fields: NewProduct): string {
   const household = activeHousehold(app.getState());

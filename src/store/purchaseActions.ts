@@ -8,19 +8,17 @@ import {
   isAlreadyCounted,
   purchaseTime,
   type NewPurchase,
+  type PurchaseEdits,
 } from '../domain/purchases';
 import {countOf} from '../domain/roomLog';
 import {checkCanAdd, requireRoom} from '../domain/rooms';
 import {RuleError} from '../domain/ruleError';
 import type {EventDraft, Unstamped} from '../types/change';
 import type {Household} from '../types/household';
-import type {Day, Purchase, ShoppingItem} from '../types/records';
+import type {Purchase, ShoppingItem} from '../types/records';
 import type {AppStore} from './appStore';
 import {commit, requireHousehold, type Undo} from './commit';
 import {activeHousehold} from './selectors';
-
-/** Not its rolls or its room: two phones editing those would double the stock. */
-export type PurchaseEdits = Pick<Purchase, 'pricePaid' | 'store'> & {day: Day};
 
 /** Books a purchase, puts its rolls away and checks off `items`, in one change. */
 export function addPurchase(

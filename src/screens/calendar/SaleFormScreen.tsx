@@ -3,9 +3,9 @@ import {PriceField} from '../../components/form/PriceField';
 import {ProductField} from '../../components/form/ProductField';
 import {TextField} from '../../components/form/TextField';
 import {useCurrency, useHousehold} from '../../context/AppContext';
-import {saleForm} from '../../domain/planForms';
+import {saleFormSchema} from '../../domain/forms/planForms';
+import {priceAsTyped} from '../../domain/forms/typedNumbers';
 import {productById} from '../../domain/products';
-import {priceAsTyped} from '../../domain/typedNumbers';
 import type {ScreenProps} from '../../navigation/types';
 import {DateRangeFields} from './DateRangeFields';
 import {PlanForm} from './PlanForm';
@@ -21,7 +21,7 @@ export function SaleFormScreen({route}: ScreenProps<'SaleForm'>): ReactNode {
     <PlanForm
       id={id}
       noun="sale"
-      schema={saleForm(currency, sale?.salePrice)}
+      schema={saleFormSchema(currency, sale?.salePrice)}
       initialValues={{
         type: 'sale',
         store: sale?.store ?? '',

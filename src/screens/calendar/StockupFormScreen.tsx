@@ -3,7 +3,7 @@ import {DateField} from '../../components/form/DateField';
 import {FieldRow} from '../../components/form/FieldRow';
 import {TextField} from '../../components/form/TextField';
 import {useHousehold} from '../../context/AppContext';
-import {stockupForm} from '../../domain/planForms';
+import {stockupFormSchema} from '../../domain/forms/planForms';
 import type {ScreenProps} from '../../navigation/types';
 import {PlanForm} from './PlanForm';
 
@@ -16,7 +16,7 @@ export function StockupFormScreen({
     <PlanForm
       id={id}
       noun="stock-up"
-      schema={stockupForm}
+      schema={stockupFormSchema}
       initialValues={{
         type: 'stockup',
         date: stockup?.date ?? day,

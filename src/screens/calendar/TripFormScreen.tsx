@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {AppText} from '../../components/AppText';
 import {TextField} from '../../components/form/TextField';
 import {useHousehold} from '../../context/AppContext';
-import {tripForm} from '../../domain/planForms';
+import {tripFormSchema} from '../../domain/forms/planForms';
 import type {ScreenProps} from '../../navigation/types';
 import {DateRangeFields} from './DateRangeFields';
 import {PlanForm} from './PlanForm';
@@ -14,7 +14,7 @@ export function TripFormScreen({route}: ScreenProps<'TripForm'>): ReactNode {
     <PlanForm
       id={id}
       noun="days away"
-      schema={tripForm}
+      schema={tripFormSchema}
       initialValues={{
         type: 'trip',
         startDate: trip?.startDate ?? day,

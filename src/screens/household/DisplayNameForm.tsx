@@ -1,16 +1,10 @@
 import type {ReactNode} from 'react';
-import {z} from 'zod';
 import {Form} from '../../components/form/Form';
 import {TextField} from '../../components/form/TextField';
 import {useAppState} from '../../context/AppContext';
-import {textField} from '../../domain/fields';
+import {displayNameFormSchema} from '../../domain/forms/sharingForms';
 import type {AppState} from '../../store/appStore';
 import {activeSharing} from '../../store/sharingSelectors';
-import {LIMITS} from '../../types/limits';
-
-const schema = z.object({
-  displayName: textField(LIMITS.nameLength, 'Enter your name.'),
-});
 
 type Props = {
   /** By default, the name that this phone already shares under. */
@@ -28,7 +22,7 @@ export function DisplayNameForm({
   const usualName = useAppState(usualDisplayName);
   return (
     <Form
-      schema={schema}
+      schema={displayNameFormSchema}
       initialValues={{displayName: initialName ?? usualName}}
       onSubmit={({displayName}) => onSubmit(displayName)}>
       <TextField

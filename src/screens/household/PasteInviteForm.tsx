@@ -1,15 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {z} from 'zod';
 import {Form} from '../../components/form/Form';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {TextField} from '../../components/form/TextField';
+import {inviteFormSchema} from '../../domain/forms/sharingForms';
 import {RuleError} from '../../domain/ruleError';
 import {checkInvite} from '../../store/sharingActions';
-
-const schema = z.object({
-  invite: z.string().trim().min(1, 'Paste the invite here.'),
-});
 
 type Props = {autoFocus?: boolean; onInvite(invite: string): void};
 
@@ -26,7 +22,10 @@ export function PasteInviteForm({autoFocus, onInvite}: Props): ReactNode {
   }
 
   return (
-    <Form schema={schema} initialValues={{invite: ''}} onSubmit={take}>
+    <Form
+      schema={inviteFormSchema}
+      initialValues={{invite: ''}}
+      onSubmit={take}>
       <TextField
         name="invite"
         label="Invite"

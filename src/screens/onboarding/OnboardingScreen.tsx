@@ -8,10 +8,10 @@ import {Group} from '../../components/Group';
 import {ListRow} from '../../components/ListRow';
 import {StorageBanner} from '../../components/StorageBanner';
 import {useApp} from '../../context/AppContext';
-import {firstRoomForm} from '../../domain/roomForms';
+import {BLANK_ROOM, firstRoomFormSchema} from '../../domain/forms/roomForms';
 import type {ScreenProps} from '../../navigation/types';
 import {addHousehold} from '../../store/householdActions';
-import {BLANK_BASICS, RoomBasicsFields} from '../rooms/RoomBasicsFields';
+import {RoomBasicsFields} from '../rooms/RoomBasicsFields';
 import {Welcome} from './Welcome';
 
 /** Says why notifications help. The store asks for them once there is a household. */
@@ -24,8 +24,8 @@ export function OnboardingScreen({
       <StorageBanner />
       <Welcome />
       <Form
-        schema={firstRoomForm}
-        initialValues={BLANK_BASICS}
+        schema={firstRoomFormSchema}
+        initialValues={BLANK_ROOM}
         onSubmit={room => addHousehold(app, 'My home', room)}>
         <Card title="Your first room">
           <RoomBasicsFields />

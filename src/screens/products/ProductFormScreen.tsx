@@ -5,16 +5,18 @@ import {FormPage} from '../../components/form/FormPage';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {Leave} from '../../components/Leave';
 import {useApp, useCurrency, useHousehold} from '../../context/AppContext';
-import {productById} from '../../domain/products';
+import {
+  productAsTyped,
+  productFormSchema,
+} from '../../domain/forms/productForms';
+import {productById, type NewProduct} from '../../domain/products';
 import type {ScreenProps} from '../../navigation/types';
 import {
   addProduct,
   deleteProduct,
   editProduct,
-  type NewProduct,
 } from '../../store/productActions';
 import {ProductFields} from './ProductFields';
-import {productAsTyped, productSchema} from './productSchema';
 import {returnToPurchase} from './returnToPurchase';
 
 export function ProductFormScreen({
@@ -28,7 +30,7 @@ export function ProductFormScreen({
     productById(products, productId),
   );
   const schema = useMemo(
-    () => productSchema(currency, product?.usualPrice),
+    () => productFormSchema(currency, product?.usualPrice),
     [currency, product?.usualPrice],
   );
 

@@ -1,5 +1,4 @@
 import {useState, type ReactNode} from 'react';
-import {z} from 'zod';
 import {Button} from '../../components/Button';
 import {Form} from '../../components/form/Form';
 import {FormPage} from '../../components/form/FormPage';
@@ -7,12 +6,10 @@ import {SubmitButton} from '../../components/form/SubmitButton';
 import {TextField} from '../../components/form/TextField';
 import {Scanner} from '../../components/scanner/Scanner';
 import {useHousehold} from '../../context/AppContext';
-import {barcodeField} from '../../domain/barcodes';
+import {barcodeFormSchema} from '../../domain/forms/productForms';
 import {productByBarcode} from '../../domain/products';
 import type {ScreenProps} from '../../navigation/types';
 import {returnToPurchase} from './returnToPurchase';
-
-const typedSchema = z.object({barcode: barcodeField});
 
 export function ScanScreen({
   navigation,
@@ -37,7 +34,7 @@ export function ScanScreen({
 
   const typing = (
     <Form
-      schema={typedSchema}
+      schema={barcodeFormSchema}
       initialValues={{barcode: ''}}
       onSubmit={({barcode}) => take(barcode)}>
       <TextField

@@ -8,8 +8,8 @@ import {SubmitButton} from '../../components/form/SubmitButton';
 import {TextField} from '../../components/form/TextField';
 import {showToast} from '../../components/toast';
 import {useApp, useFormat, useHousehold} from '../../context/AppContext';
+import {countFormSchema} from '../../domain/forms/roomForms';
 import type {RoomOutlook} from '../../domain/outlook';
-import {countForm} from '../../domain/roomForms';
 import {activeRooms} from '../../domain/rooms';
 import {countRolls} from '../../store/stockActions';
 import {rollsText} from '../../utils/words';
@@ -46,7 +46,7 @@ export function CountForm({
     found,
     left = found,
     fromRoomId,
-  }: z.output<typeof countForm>): void {
+  }: z.output<typeof countFormSchema>): void {
     const undo = countRolls(app, {roomId: room.id, found, left, fromRoomId});
     const topUp = left > found ? ` and topped up to ${left}` : '';
     showToast(`Counted ${found} in ${room.name}${topUp}.`, {
@@ -60,7 +60,7 @@ export function CountForm({
 
   return (
     <Form
-      schema={countForm}
+      schema={countFormSchema}
       initialValues={{found: '', left: '', fromRoomId: sources[0].value}}
       onSubmit={save}>
       {({values}) => (

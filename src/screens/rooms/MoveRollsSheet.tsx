@@ -5,8 +5,8 @@ import {SubmitButton} from '../../components/form/SubmitButton';
 import {TextField} from '../../components/form/TextField';
 import {Sheet} from '../../components/Sheet';
 import {useApp, useHousehold, useOutlook} from '../../context/AppContext';
-import {likelyMove} from '../../domain/likelyMove';
-import {moveForm} from '../../domain/roomForms';
+import {likelyMove} from '../../domain/forms/likelyMove';
+import {moveFormSchema} from '../../domain/forms/roomForms';
 import {activeRooms} from '../../domain/rooms';
 import type {Move} from '../../store/stockActions';
 import {moveWithFeedback} from './logWithFeedback';
@@ -33,7 +33,7 @@ export function MoveRollsSheet({roomId, onClose}: Props): ReactNode {
   return (
     <Sheet title="Move rolls" onClose={onClose}>
       <Form
-        schema={moveForm}
+        schema={moveFormSchema}
         initialValues={{...likelyMove(outlook, roomId), rolls: ''}}
         onSubmit={save}>
         <ChoiceField name="fromRoomId" label="From" choices={rooms} />

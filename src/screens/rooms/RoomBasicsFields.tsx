@@ -1,13 +1,6 @@
 import type {ReactNode} from 'react';
 import {FieldRow} from '../../components/form/FieldRow';
 import {TextField} from '../../components/form/TextField';
-import {DEFAULT_THRESHOLD} from '../../domain/roomForms';
-
-export const BLANK_BASICS = {
-  name: '',
-  rolls: '',
-  threshold: String(DEFAULT_THRESHOLD),
-};
 
 /** The fields that onboarding and the room form share. */
 export function RoomBasicsFields(): ReactNode {

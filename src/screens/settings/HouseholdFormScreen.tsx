@@ -8,7 +8,8 @@ import {Leave} from '../../components/Leave';
 import {showToast} from '../../components/toast';
 import {useApp, useAppState} from '../../context/AppContext';
 import {useConfirm} from '../../context/ConfirmContext';
-import {checkHomeNameIsFree, homeFormSchema} from '../../domain/homes';
+import {householdFormSchema} from '../../domain/forms/settingsForms';
+import {checkHomeNameIsFree} from '../../domain/homes';
 import {detailsOf} from '../../domain/household';
 import type {ScreenProps} from '../../navigation/types';
 import {
@@ -61,7 +62,7 @@ export function HouseholdFormScreen({navigation, route}: Props): ReactNode {
   return (
     <FormPage>
       <Form
-        schema={homeFormSchema}
+        schema={householdFormSchema}
         initialValues={{name: edited ? detailsOf(edited).name : ''}}
         onSubmit={save}>
         <TextField

@@ -4,7 +4,7 @@ import {SubmitButton} from '../../components/form/SubmitButton';
 import {TextField} from '../../components/form/TextField';
 import {Sheet} from '../../components/Sheet';
 import {useApp, useAppState} from '../../context/AppContext';
-import {leadDaysFormSchema} from '../../domain/reminders/leadDays';
+import {leadDaysFormSchema} from '../../domain/forms/settingsForms';
 import {changeSettings} from '../../store/settingsActions';
 
 type Props = {onClose(): void};

@@ -15,7 +15,7 @@ import {Row} from '../../../components/Row';
 import {toastFailure} from '../../../components/toast';
 import {fonts} from '../../../context/theme';
 import {useColors} from '../../../context/ThemeContext';
-import {readWholeNumber} from '../../../domain/typedNumbers';
+import {readWholeNumber} from '../../../domain/forms/typedNumbers';
 import {LIMITS} from '../../../types/limits';
 import {rollsText} from '../../../utils/words';
 

@@ -5,20 +5,15 @@ import {ProductField} from '../../../components/form/ProductField';
 import {SubmitButton} from '../../../components/form/SubmitButton';
 import {TextField} from '../../../components/form/TextField';
 import {useApp} from '../../../context/AppContext';
-import {roomForm} from '../../../domain/roomForms';
-import {countOf} from '../../../domain/roomLog';
+import {
+  BLANK_ROOM,
+  roomAsTyped,
+  roomFormSchema,
+} from '../../../domain/forms/roomForms';
 import {addRoom, editRoom, type NewRoom} from '../../../store/roomActions';
 import {activeHousehold} from '../../../store/selectors';
-import type {Household} from '../../../types/household';
 import type {Room} from '../../../types/records';
-import {BLANK_BASICS, RoomBasicsFields} from '../RoomBasicsFields';
-
-const BLANK_ROOM = {
-  ...BLANK_BASICS,
-  isStorage: false,
-  capacity: '',
-  defaultProductId: '',
-};
+import {RoomBasicsFields} from '../RoomBasicsFields';
 
 const KINDS = [
   {value: false, label: 'Bathroom'},
@@ -30,7 +25,7 @@ type Props = {room?: Room; onSaved(): void};
 export function RoomForm({room, onSaved}: Props): ReactNode {
   const app = useApp();
   const [initial] = useState(() =>
-    room ? asTyped(activeHousehold(app.getState()), room) : BLANK_ROOM,
+    room ? roomAsTyped(activeHousehold(app.getState()), room) : BLANK_ROOM,
   );
 
   function save(fields: NewRoom): void {
@@ -48,7 +43,7 @@ export function RoomForm({room, onSaved}: Props): ReactNode {
   }
 
   return (
-    <Form schema={roomForm} initialValues={initial} onSubmit={save}>
+    <Form schema={roomFormSchema} initialValues={initial} onSubmit={save}>
       <RoomBasicsFields />
       <ChoiceField
         name="isStorage"
@@ -73,16 +68,4 @@ export function RoomForm({room, onSaved}: Props): ReactNode {
       <SubmitButton />
     </Form>
   );
-}
-
-function asTyped(household: Household, room: Room): typeof BLANK_ROOM {
-  const product = household.products.get(room.defaultProductId ?? '');
-  return {
-    name: room.name,
-    rolls: String(countOf(household, room.id)),
-    threshold: String(room.threshold),
-    isStorage: room.isStorage,
-    capacity: String(room.capacity ?? ''),
-    defaultProductId: product?.id ?? '',
-  };
 }

@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {z} from 'zod';
 import {ChoiceField} from '../../../components/form/ChoiceField';
 import {Form} from '../../../components/form/Form';
 import {ProductField} from '../../../components/form/ProductField';
@@ -7,21 +6,9 @@ import {SubmitButton} from '../../../components/form/SubmitButton';
 import {TextField} from '../../../components/form/TextField';
 import {Sheet} from '../../../components/Sheet';
 import {useApp} from '../../../context/AppContext';
-import {
-  optionalField,
-  textField,
-  wholeNumberField,
-} from '../../../domain/fields';
+import {itemFormSchema} from '../../../domain/forms/shoppingForms';
 import {addItem, type NewItem} from '../../../store/listActions';
-import {LIMITS} from '../../../types/limits';
 import {useRoomChoices} from '../useRoomChoices';
-
-const itemSchema = z.object({
-  quantityRolls: wholeNumberField(1, LIMITS.rolls),
-  label: optionalField(textField(LIMITS.textLength)),
-  productId: optionalField(z.string()),
-  roomId: optionalField(z.string()),
-});
 
 const BLANK_ITEM = {quantityRolls: '', label: '', productId: '', roomId: ''};
 
@@ -38,7 +25,7 @@ export function AddItemSheet({onClose}: Props): ReactNode {
 
   return (
     <Sheet title="Add to the list" onClose={onClose}>
-      <Form schema={itemSchema} initialValues={BLANK_ITEM} onSubmit={add}>
+      <Form schema={itemFormSchema} initialValues={BLANK_ITEM} onSubmit={add}>
         <TextField
           name="quantityRolls"
           label="Rolls"

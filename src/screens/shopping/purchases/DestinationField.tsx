@@ -3,6 +3,10 @@ import type {ReactNode} from 'react';
 import {ChoiceField} from '../../../components/form/ChoiceField';
 import {useHousehold, useToday} from '../../../context/AppContext';
 import {roomsOf, shareOut} from '../../../domain/basket';
+import {
+  packsSchema,
+  type TypedPurchase,
+} from '../../../domain/forms/shoppingForms';
 import type {ListItem} from '../../../domain/listItems';
 import {outlookOf, type RoomOutlook} from '../../../domain/outlook';
 import {isAlreadyCounted} from '../../../domain/purchases';
@@ -11,7 +15,6 @@ import type {Household} from '../../../types/household';
 import type {Day} from '../../../types/records';
 import {rollsText} from '../../../utils/words';
 import {useRoomChoices} from '../useRoomChoices';
-import {packsSchema, type TypedPurchase} from './purchaseSchemas';
 
 type Props = {items: ListItem[]};
 

@@ -12,16 +12,12 @@ import {
   useToday,
 } from '../../../context/AppContext';
 import {dayAt} from '../../../domain/days';
-import {purchaseTitle} from '../../../domain/purchases';
-import {priceAsTyped} from '../../../domain/typedNumbers';
-import {
-  deletePurchase,
-  editPurchase,
-  type PurchaseEdits,
-} from '../../../store/purchaseActions';
+import {receiptFormSchema} from '../../../domain/forms/shoppingForms';
+import {priceAsTyped} from '../../../domain/forms/typedNumbers';
+import {purchaseTitle, type PurchaseEdits} from '../../../domain/purchases';
+import {deletePurchase, editPurchase} from '../../../store/purchaseActions';
 import type {Purchase} from '../../../types/records';
 import {rollsText} from '../../../utils/words';
-import {receiptSchema} from './purchaseSchemas';
 import {contentsText} from './purchaseText';
 import {ReceiptFields} from './ReceiptFields';
 
@@ -33,7 +29,7 @@ export function EditPurchaseForm({purchase, onSaved}: Props): ReactNode {
   const today = useToday();
   const contents = useHousehold(household => contentsText(household, purchase));
   const schema = useMemo(
-    () => receiptSchema(currency, purchase.pricePaid),
+    () => receiptFormSchema(currency, purchase.pricePaid),
     [currency, purchase.pricePaid],
   );
   const initialValues = {

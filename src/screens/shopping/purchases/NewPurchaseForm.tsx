@@ -5,15 +5,15 @@ import {Form} from '../../../components/form/Form';
 import {SubmitButton} from '../../../components/form/SubmitButton';
 import {useApp, useCurrency, useToday} from '../../../context/AppContext';
 import type {Basket} from '../../../domain/basket';
+import {likelyPurchase} from '../../../domain/forms/likelyPurchase';
+import {purchaseFormSchema} from '../../../domain/forms/shoppingForms';
 import type {NewPurchase} from '../../../domain/purchases';
 import type {Scanned} from '../../../navigation/types';
 import {activeHousehold} from '../../../store/selectors';
 import {useRoomChoices} from '../useRoomChoices';
 import {buyWithFeedback} from './buyWithFeedback';
 import {DestinationField} from './DestinationField';
-import {likelyPurchase} from './likelyPurchase';
 import {PackFields} from './PackFields';
-import {newPurchaseSchema} from './purchaseSchemas';
 
 type Props = {
   /** The items being checked off, if the purchase comes from the list. */
@@ -27,7 +27,7 @@ export function NewPurchaseForm({basket, scanned, onSaved}: Props): ReactNode {
   const currency = useCurrency();
   const today = useToday();
   const rooms = useRoomChoices();
-  const schema = useMemo(() => newPurchaseSchema(currency), [currency]);
+  const schema = useMemo(() => purchaseFormSchema(currency), [currency]);
   const items = basket?.items ?? [];
   const [initialValues] = useState(() =>
     likelyPurchase(activeHousehold(app.getState()), today, basket),

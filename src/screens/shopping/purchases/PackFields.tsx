@@ -6,11 +6,14 @@ import {ProductField} from '../../../components/form/ProductField';
 import {TextField} from '../../../components/form/TextField';
 import {PillButton} from '../../../components/PillButton';
 import {useCurrency, useHousehold} from '../../../context/AppContext';
+import {
+  packsSchema,
+  type TypedPurchase,
+} from '../../../domain/forms/shoppingForms';
+import {priceAsTyped} from '../../../domain/forms/typedNumbers';
 import {usualPriceFor} from '../../../domain/products';
-import {priceAsTyped} from '../../../domain/typedNumbers';
 import type {BuyingPurpose, Scanned} from '../../../navigation/types';
 import type {Money} from '../../../types/records';
-import {packsSchema, type TypedPurchase} from './purchaseSchemas';
 import {ReceiptFields} from './ReceiptFields';
 
 type Props = {scanFor: BuyingPurpose; scanned?: Scanned};

@@ -11,10 +11,10 @@ import {
   useFormat,
   useHousehold,
 } from '../../../context/AppContext';
+import type {TypedReceipt} from '../../../domain/forms/shoppingForms';
+import {readPrice} from '../../../domain/forms/typedNumbers';
 import {priceDifference, unitPricesOf, type Deal} from '../../../domain/prices';
 import {usualPricesOf} from '../../../domain/purchases';
-import {readPrice} from '../../../domain/typedNumbers';
-import type {TypedReceipt} from './purchaseSchemas';
 import {comparisonOf, unitPricesText} from './purchaseText';
 
 /** The rolls that the price is for, and their purchase's id once it is saved. */

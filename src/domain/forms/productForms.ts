@@ -1,19 +1,16 @@
 import {z} from 'zod';
-import {barcodeField} from '../../domain/barcodes';
-import {
-  optionalField,
-  priceField,
-  textField,
-  wholeNumberField,
-} from '../../domain/fields';
-import {priceAsTyped} from '../../domain/typedNumbers';
-import type {NewProduct} from '../../store/productActions';
 import {LIMITS} from '../../types/limits';
 import type {Money} from '../../types/records';
+import {barcodeField} from '../barcodes';
+import type {NewProduct} from '../products';
+import {optionalField, priceField, textField, wholeNumberField} from './fields';
+import {priceAsTyped} from './typedNumbers';
 
 type TypedProduct = Record<keyof NewProduct, string>;
 
-export function productSchema(
+export const barcodeFormSchema = z.object({barcode: barcodeField});
+
+export function productFormSchema(
   currency: string,
   savedPrice?: Money,
 ): z.ZodType<NewProduct, TypedProduct> {

@@ -1,4 +1,8 @@
-import {optionalField, priceField, textField} from '../../src/domain/fields';
+import {
+  optionalField,
+  priceField,
+  textField,
+} from '../../../src/domain/forms/fields';
 
 const problemWith = (field, typed) =>
   field.safeParse(typed).error?.issues[0].message;

@@ -1,5 +1,9 @@
 import type {ZodType} from 'zod';
-import {countForm, moveForm, roomForm} from '../../src/domain/roomForms';
+import {
+  countFormSchema,
+  moveFormSchema,
+  roomFormSchema,
+} from '../../../src/domain/forms/roomForms';
 
 function complaints(form: ZodType, typed: object) {
   const issues = form.safeParse(typed).error?.issues ?? [];
@@ -17,7 +21,7 @@ describe('the room form', () => {
   };
 
   test('gives clean values, and nothing for what was left blank', () => {
-    expect(roomForm.parse(typed)).toStrictEqual({
+    expect(roomFormSchema.parse(typed)).toStrictEqual({
       name: 'Main bath',
       rolls: 8,
       threshold: 4,
@@ -35,7 +39,7 @@ describe('the room form', () => {
     ['threshold', '99'],
     ['capacity', '5'],
   ])('accepts %s “%s”', (field, text) => {
-    expect(complaints(roomForm, {...typed, [field]: text})).toEqual([]);
+    expect(complaints(roomFormSchema, {...typed, [field]: text})).toEqual([]);
   });
 
   test.each([
@@ -51,20 +55,22 @@ describe('the room form', () => {
       'Enter more than “Low at”, or even a full room would be low.',
     ],
   ])('refuses %s “%s”', (field, text, message) => {
-    expect(complaints(roomForm, {...typed, [field]: text})).toEqual([
+    expect(complaints(roomFormSchema, {...typed, [field]: text})).toEqual([
       [field, message],
     ]);
   });
 });
 
 test('a count needs only the rolls found', () => {
-  expect(countForm.parse({found: '0', left: '', fromRoomId: ''})).toEqual({
-    found: 0,
-  });
+  expect(countFormSchema.parse({found: '0', left: '', fromRoomId: ''})).toEqual(
+    {
+      found: 0,
+    },
+  );
 });
 
 test('a move takes at least one roll', () => {
   expect(
-    complaints(moveForm, {fromRoomId: 'a', toRoomId: 'b', rolls: '0'}),
+    complaints(moveFormSchema, {fromRoomId: 'a', toRoomId: 'b', rolls: '0'}),
   ).toEqual([['rolls', 'Enter a whole number from 1 to 999.']]);
 });

@@ -1,15 +1,15 @@
 import {z} from 'zod';
-import {LIMITS} from '../types/limits';
-import type {Money, Sale} from '../types/records';
+import {LIMITS} from '../../types/limits';
+import type {Money, Sale} from '../../types/records';
+import type {PlanFields} from '../plans';
 import {optionalField, priceField, textField, wholeNumberField} from './fields';
-import type {PlanFields} from './plans';
 
 const dayField = z.iso.date('Choose a day.');
 const noteField = optionalField(textField(LIMITS.textLength));
 
 type TypedSale = Record<keyof PlanFields<Sale>, string>;
 
-export function saleForm(
+export function saleFormSchema(
   currency: string,
   savedPrice?: Money,
 ): z.ZodType<PlanFields<Sale>, TypedSale> {
@@ -23,14 +23,14 @@ export function saleForm(
   });
 }
 
-export const stockupForm = z.object({
+export const stockupFormSchema = z.object({
   type: z.literal('stockup'),
   date: dayField,
   rolls: wholeNumberField(1, LIMITS.rolls),
   note: noteField,
 });
 
-export const tripForm = z.object({
+export const tripFormSchema = z.object({
   type: z.literal('trip'),
   startDate: dayField,
   endDate: dayField,

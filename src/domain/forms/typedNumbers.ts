@@ -1,6 +1,6 @@
-import type {Money} from '../types/records';
-import {decimalsOf, MONEY_SCALE} from '../utils/money';
-import {tidyText} from '../utils/words';
+import type {Money} from '../../types/records';
+import {decimalsOf, MONEY_SCALE} from '../../utils/money';
+import {tidyText} from '../../utils/words';
 
 export type Reading = {value: number} | {problem: string};
 

@@ -1,12 +1,12 @@
-import {roomiest, roomsOf, type Basket} from '../../../domain/basket';
-import {detailsOf} from '../../../domain/household';
-import {usualPriceFor} from '../../../domain/products';
-import {newestPurchasesFirst, packSizeOf} from '../../../domain/purchases';
-import {activeRooms} from '../../../domain/rooms';
-import {priceAsTyped} from '../../../domain/typedNumbers';
-import type {Household} from '../../../types/household';
-import type {Day} from '../../../types/records';
-import type {TypedPurchase} from './purchaseSchemas';
+import type {Household} from '../../types/household';
+import type {Day} from '../../types/records';
+import {roomiest, roomsOf, type Basket} from '../basket';
+import {detailsOf} from '../household';
+import {usualPriceFor} from '../products';
+import {newestPurchasesFirst, packSizeOf} from '../purchases';
+import {activeRooms} from '../rooms';
+import type {TypedPurchase} from './shoppingForms';
+import {priceAsTyped} from './typedNumbers';
 
 /** The purchase form, filled in as far as the list and the last purchase allow. */
 export function likelyPurchase(

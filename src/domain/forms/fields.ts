@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import type {Money} from '../types/records';
-import {tidyText} from '../utils/words';
+import type {Money} from '../../types/records';
+import {tidyText} from '../../utils/words';
 import {
   priceAsTyped,
   readPrice,

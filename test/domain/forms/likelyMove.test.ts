@@ -1,7 +1,7 @@
-import {likelyMove} from '../../src/domain/likelyMove';
-import {addRoom, type NewRoom} from '../../src/store/roomActions';
-import {activeOutlook} from '../../src/store/selectors';
-import {homeIn, openHome} from '../support/store';
+import {likelyMove} from '../../../src/domain/forms/likelyMove';
+import {addRoom, type NewRoom} from '../../../src/store/roomActions';
+import {activeOutlook} from '../../../src/store/selectors';
+import {homeIn, openHome} from '../../support/store';
 
 const MAIN = {name: 'Main', rolls: 9, threshold: 4};
 const GUEST = {name: 'Guest', rolls: 1, threshold: 4};

@@ -1,17 +1,18 @@
 import {z} from 'zod';
-import {
-  optionalField,
-  priceField,
-  textField,
-  wholeNumberField,
-} from '../../../domain/fields';
-import type {NewPurchase} from '../../../domain/purchases';
-import type {PurchaseEdits} from '../../../store/purchaseActions';
-import {LIMITS} from '../../../types/limits';
-import type {Money} from '../../../types/records';
+import {LIMITS} from '../../types/limits';
+import type {Money} from '../../types/records';
+import type {NewPurchase, PurchaseEdits} from '../purchases';
+import {optionalField, priceField, textField, wholeNumberField} from './fields';
 
 export type TypedReceipt = Record<keyof PurchaseEdits, string>;
 export type TypedPurchase = Record<keyof NewPurchase, string>;
+
+export const itemFormSchema = z.object({
+  quantityRolls: wholeNumberField(1, LIMITS.rolls),
+  label: optionalField(textField(LIMITS.textLength)),
+  productId: optionalField(z.string()),
+  roomId: optionalField(z.string()),
+});
 
 export const packsSchema = z.object({
   packs: wholeNumberField(1, LIMITS.packs),
@@ -19,7 +20,7 @@ export const packsSchema = z.object({
 });
 
 /** What can still be fixed after a purchase is saved. */
-export function receiptSchema(
+export function receiptFormSchema(
   currency: string,
   savedPrice?: Money,
 ): z.ZodType<PurchaseEdits, TypedReceipt> {
@@ -30,7 +31,7 @@ export function receiptSchema(
   });
 }
 
-export function newPurchaseSchema(
+export function purchaseFormSchema(
   currency: string,
 ): z.ZodType<NewPurchase, TypedPurchase> {
   return packsSchema
@@ -38,5 +39,5 @@ export function newPurchaseSchema(
       productId: optionalField(z.string()),
       roomId: z.string().min(1, 'Choose a room.'),
     })
-    .and(receiptSchema(currency));
+    .and(receiptFormSchema(currency));
 }

@@ -2,7 +2,7 @@ import {
   priceAsTyped,
   readPrice,
   readWholeNumber,
-} from '../../src/domain/typedNumbers';
+} from '../../../src/domain/forms/typedNumbers';
 
 describe('a typed price', () => {
   test.each([

@@ -1,4 +1,4 @@
-import type {Outlook} from './outlook';
+import type {Outlook} from '../outlook';
 
 /**
  * The rooms that a move starts out with: from storage, or else the fullest
