@@ -8,13 +8,13 @@ import {Icon, type IconName} from './Icon';
 
 type Look = Record<'fill' | 'border' | 'content', ColorName>;
 
-const looks = {
+const LOOKS = {
   primary: {fill: 'primary', border: 'primary', content: 'onPrimary'},
   secondary: {fill: 'card', border: 'primaryText', content: 'primaryText'},
   destructive: {fill: 'outTint', border: 'out', content: 'out'},
 } satisfies Record<string, Look>;
 
-const disabledLook: Look = {
+const DISABLED_LOOK: Look = {
   fill: 'border',
   border: 'border',
   content: 'secondaryText',
@@ -24,7 +24,7 @@ const disabledLook: Look = {
 export type Action = {title: string; onPress(): void};
 
 export type ButtonProps = Action & {
-  variant?: keyof typeof looks;
+  variant?: keyof typeof LOOKS;
   icon?: IconName;
   /** For screen readers, when the title alone does not say enough. */
   label?: string;
@@ -44,7 +44,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
-  const look = disabled ? disabledLook : looks[variant];
+  const look = disabled ? DISABLED_LOOK : LOOKS[variant];
   const paint = {
     backgroundColor: colors[look.fill],
     borderColor: colors[look.border],

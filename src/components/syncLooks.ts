@@ -2,7 +2,7 @@ import type {SyncState} from '../store/sharingSelectors';
 import type {IconName} from './Icon';
 import type {Tone} from './tones';
 
-export const syncLooks: Record<SyncState, {icon: IconName; tone: Tone}> = {
+export const SYNC_LOOKS: Record<SyncState, {icon: IconName; tone: Tone}> = {
   synced: {icon: 'cloud-check-outline', tone: 'ok'},
   syncing: {icon: 'cloud-sync-outline', tone: 'info'},
   offline: {icon: 'cloud-off-outline', tone: 'low'},

@@ -117,7 +117,7 @@ export function checkNoRoomIsMissing({records, events}: Contents): void {
   }
 }
 
-export function summaryOf({contents}: Backup): BackupSummary {
+export function backupSummaryOf({contents}: Backup): BackupSummary {
   const household = mergeRecords(emptyHousehold('backup'), contents.records);
   return {
     homeName: detailsOf(household).name,

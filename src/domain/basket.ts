@@ -84,7 +84,7 @@ export function shareOut(
   if (rooms.length > 1) {
     const chosen = outlook.rooms.filter(({room}) => room.id === roomId);
     for (const stock of rooms) {
-      giveUpTo(stock.room.id, topUpOf(stock, items));
+      giveUpTo(stock.room.id, rollsNeededIn(stock, items));
     }
     for (const stock of [...chosen, ...rooms]) {
       giveUpTo(stock.room.id, spaceIn(stock));
@@ -100,7 +100,7 @@ export function roomiest(rooms: RoomOutlook[]): RoomOutlook | undefined {
   return rooms.find(stock => spaceIn(stock) === most);
 }
 
-function topUpOf(stock: RoomOutlook, items: readonly ListItem[]): number {
+function rollsNeededIn(stock: RoomOutlook, items: readonly ListItem[]): number {
   const own = items.filter(item => item.stock === stock);
   return Math.min(sum(own.map(item => item.rollsNeeded)), spaceIn(stock));
 }

@@ -23,7 +23,10 @@ export function latestEntries(log: RoomLog, limit: number): HistoryEntry[] {
 }
 
 /** The restock, or the two halves of the move, that was recorded with a count. */
-export function topUpOf(household: Household, count: UsageEvent): UsageEvent[] {
+export function topUpRecordedWith(
+  household: Household,
+  count: UsageEvent,
+): UsageEvent[] {
   return [...household.logs.values()]
     .flatMap(eventsOf)
     .filter(({at, deviceId}) => at === count.at && deviceId === count.deviceId)

@@ -53,6 +53,14 @@ export const outlookOf = memoize((household: Household, day: Day): Outlook => {
   return {rooms, hasStorage, rollsLeft: Math.round(rolls), dailyRate, runOut};
 });
 
+export function worstStateOf({rooms}: Outlook): StockState {
+  const states = rooms.map(room => room.state);
+  if (states.includes('out')) {
+    return 'out';
+  }
+  return states.includes('low') ? 'low' : 'ok';
+}
+
 export function firstToRunOut(rooms: RoomOutlook[]): RoomOutlook | undefined {
   const daysLeft = (room: RoomOutlook): number => room.runOut?.daysLeft ?? 0;
   return rooms

@@ -36,7 +36,7 @@ export function requireRoom(household: Household, roomId: string): Room {
   return room;
 }
 
-export function checkNameIsFree(household: Household, name: string): void {
+export function checkRoomNameIsFree(household: Household, name: string): void {
   const namesake = [...household.rooms.values()].find(
     room => comparableName(room.name) === comparableName(name),
   );

@@ -4,7 +4,7 @@ import {SheetProvider} from '../context/SheetContext';
 import {fonts, palettes} from '../context/theme';
 import {useIsDark} from '../context/ThemeContext';
 
-function themeFor(mode: keyof typeof palettes): Theme {
+function navigationThemeFor(mode: keyof typeof palettes): Theme {
   const {primaryText, page, card, text, border, primary} = palettes[mode];
   return {
     dark: mode === 'dark',
@@ -25,8 +25,8 @@ function themeFor(mode: keyof typeof palettes): Theme {
   };
 }
 
-const lightTheme = themeFor('light');
-const darkTheme = themeFor('dark');
+const lightTheme = navigationThemeFor('light');
+const darkTheme = navigationThemeFor('dark');
 
 type Props = {children: ReactNode};
 

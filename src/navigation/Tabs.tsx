@@ -4,8 +4,8 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {HouseholdStrip} from '../components/HouseholdStrip';
 import {Icon, type IconName} from '../components/Icon';
+import {HouseholdStrip} from '../components/strip/HouseholdStrip';
 import {useAppState} from '../context/AppContext';
 import {fonts, sizes, textStyles} from '../context/theme';
 import {useColors} from '../context/ThemeContext';
@@ -21,7 +21,7 @@ import {useReminderTaps} from './useReminderTaps';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const sharedOptions: BottomTabNavigationOptions = {
+const SHARED_OPTIONS: BottomTabNavigationOptions = {
   header: () => <HouseholdStrip />,
   lazy: true,
   freezeOnBlur: true,
@@ -47,7 +47,7 @@ export function Tabs({navigation}: ScreenProps<'Tabs'>): ReactNode {
     <Tab.Navigator
       screenLayout={tabLayout}
       screenOptions={{
-        ...sharedOptions,
+        ...SHARED_OPTIONS,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarBadgeStyle: {
           fontFamily: fonts.medium,

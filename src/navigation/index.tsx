@@ -34,7 +34,7 @@ import type {StackRoutes} from './types';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const noHeader = {headerShown: false};
+const NO_HEADER = {headerShown: false};
 
 function blueHeader(colors: Palette): NativeStackNavigationOptions {
   return {
@@ -61,7 +61,7 @@ export function AppNavigator(): ReactNode {
       screenOptions={blueHeader(colors)}>
       {hasHousehold ? (
         <>
-          <Stack.Screen name="Tabs" component={Tabs} options={noHeader} />
+          <Stack.Screen name="Tabs" component={Tabs} options={NO_HEADER} />
           <Stack.Screen name="RoomDetail" component={RoomDetailScreen} />
           <Stack.Screen
             name="RoomForm"
@@ -141,7 +141,7 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen
           name="Onboarding"
           component={OnboardingScreen}
-          options={noHeader}
+          options={NO_HEADER}
         />
       )}
       <Stack.Screen name="Join" component={JoinScreen} />

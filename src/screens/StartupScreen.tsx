@@ -6,7 +6,7 @@ import {Page} from '../components/Page';
 import {useApp} from '../context/AppContext';
 import {loadStoredData} from '../store/load';
 
-const problems = {
+const PROBLEMS = {
   failed: {
     icon: 'database-alert-outline',
     tone: 'out',
@@ -27,7 +27,7 @@ const problems = {
   },
 } as const;
 
-type Props = {status: 'loading' | keyof typeof problems};
+type Props = {status: 'loading' | keyof typeof PROBLEMS};
 
 /** Stands in for every screen until the stored data is open. */
 export function StartupScreen({status}: Props): ReactNode {
@@ -38,7 +38,7 @@ export function StartupScreen({status}: Props): ReactNode {
   return (
     <Page contentContainerStyle={styles.page}>
       <EmptyState
-        {...problems[status]}
+        {...PROBLEMS[status]}
         action={{title: 'Retry', onPress: () => loadStoredData(app)}}
       />
     </Page>

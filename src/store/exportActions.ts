@@ -5,12 +5,12 @@ import {
   checkBackupSize,
 } from '../domain/backup';
 import {
-  productsSheet,
-  purchasesSheet,
-  roomsSheet,
-  usageSheet,
-  type Sheet,
-} from '../domain/csv/sheets';
+  productsSpreadsheet,
+  purchasesSpreadsheet,
+  roomsSpreadsheet,
+  usageSpreadsheet,
+  type Spreadsheet,
+} from '../domain/csv/spreadsheets';
 import {csvLines, csvText} from '../domain/csv/text';
 import {detailsOf} from '../domain/household';
 import type {Household} from '../types/household';
@@ -29,10 +29,10 @@ export async function exportCsv(
   const household = activeHousehold(app.getState());
   const texts = {
     // Usage is nearly all of the work.
-    usage: await sheetText(usageSheet(household), onProgress),
-    purchases: await sheetText(purchasesSheet(household)),
-    rooms: await sheetText(roomsSheet(household, today)),
-    products: await sheetText(productsSheet(household)),
+    usage: await csvOf(usageSpreadsheet(household), onProgress),
+    purchases: await csvOf(purchasesSpreadsheet(household)),
+    rooms: await csvOf(roomsSpreadsheet(household, today)),
+    products: await csvOf(productsSpreadsheet(household)),
   };
   await app.services.shareSheet.shareFiles(
     Object.entries(texts).map(([subject, text]) => ({
@@ -66,8 +66,8 @@ export async function exportBackup(
   }
 }
 
-async function sheetText<Item>(
-  {items, columns}: Sheet<Item>,
+async function csvOf<Item>(
+  {items, columns}: Spreadsheet<Item>,
   onProgress?: OnProgress,
 ): Promise<string> {
   const cells = Object.values(columns);

@@ -7,7 +7,8 @@ import type {AppState, AppStore} from './appStore';
  */
 export function watchNotificationPermission(app: AppStore): () => void {
   const {reminders, system} = app.services;
-  const read = (): Promise<void> => keep(app, reminders.readPermission());
+  const read = (): Promise<void> =>
+    storeAnswer(app, reminders.readPermission());
   const stops = [
     system.onForeground(read),
     app.subscribe((state, before) => {
@@ -21,14 +22,14 @@ export function watchNotificationPermission(app: AppStore): () => void {
 }
 
 export function askForNotifications(app: AppStore): Promise<void> {
-  return keep(app, app.services.reminders.requestPermission());
+  return storeAnswer(app, app.services.reminders.requestPermission());
 }
 
 function isOnboarding({status, households}: AppState): boolean {
   return status === 'ready' && households.size === 0;
 }
 
-async function keep(
+async function storeAnswer(
   app: AppStore,
   answer: Promise<NotificationPermission>,
 ): Promise<void> {

@@ -5,7 +5,7 @@ import {
   readBackupEntries,
   type Backup,
 } from '../domain/backup';
-import {freeHomeName} from '../domain/homes';
+import {freeHouseholdName} from '../domain/householdNames';
 import {RuleError} from '../domain/ruleError';
 import {mapSlices, type OnProgress} from '../utils/slices';
 import type {AppStore} from './appStore';
@@ -48,7 +48,7 @@ export function restoreBackup(
   const {households} = app.getState();
   const records = contents.records.map(record =>
     record.type === 'details'
-      ? {...record, name: freeHomeName(households, record.name)}
+      ? {...record, name: freeHouseholdName(households, record.name)}
       : record,
   );
   return importHousehold(app, {...contents, records}, onProgress);

@@ -1,6 +1,6 @@
 import {v4 as newId} from 'uuid';
 import {countOf} from '../domain/roomLog';
-import {checkNameIsFree, requireRoom, roomsInOrder} from '../domain/rooms';
+import {checkRoomNameIsFree, requireRoom, roomsInOrder} from '../domain/rooms';
 import type {Draft, EventDraft} from '../types/change';
 import type {Room} from '../types/records';
 import {comparableName} from '../utils/words';
@@ -21,7 +21,7 @@ export type RoomEdits = Partial<NewRoom & Pick<Room, 'archived'>>;
 
 export function addRoom(app: AppStore, room: NewRoom): string {
   const household = activeHousehold(app.getState());
-  checkNameIsFree(household, room.name);
+  checkRoomNameIsFree(household, room.name);
   // A new room goes last on Home, whatever the clock says.
   const newest = roomsInOrder(household.rooms).at(-1)?.createdAt ?? 0;
   const createdAt = Math.max(app.services.clock.now(), newest + 1);
@@ -53,7 +53,7 @@ export function editRoom(
   const edited = {...room, ...edits};
   // Two phones can each add a "Guest" offline, and both must stay editable.
   if (comparableName(edited.name) !== comparableName(room.name)) {
-    checkNameIsFree(household, edited.name);
+    checkRoomNameIsFree(household, edited.name);
   }
   const count = countOf(household, roomId);
   const events = rolls === undefined ? [] : [correction(roomId, count, rolls)];

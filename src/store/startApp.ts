@@ -1,10 +1,10 @@
-import {watchAppearance} from './appearance';
+import {watchAppearance} from './appearanceWatcher';
 import type {AppStore} from './appStore';
 import {loadStoredData} from './load';
 import {watchNotificationPermission} from './notificationPermission';
-import {watchReminders} from './reminders';
+import {watchReminders} from './reminderWatcher';
 import {watchSharing} from './sharingWatcher';
-import {watchToday} from './today';
+import {watchToday} from './todayWatcher';
 
 /** Loads the stored data and starts the background work. Returns a way to stop. */
 export function startApp(app: AppStore): () => void {

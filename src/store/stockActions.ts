@@ -1,5 +1,5 @@
 import {v4 as newId} from 'uuid';
-import {topUpOf} from '../domain/history';
+import {topUpRecordedWith} from '../domain/history';
 import {countOf} from '../domain/roomLog';
 import {checkCanAdd, checkCanTake, requireRoom} from '../domain/rooms';
 import {RuleError} from '../domain/ruleError';
@@ -72,7 +72,8 @@ export function countRolls(app: AppStore, count: Count): Undo {
 /** Takes back a mistaken use or count, which would skew the rate for weeks. */
 export function deleteEntry(app: AppStore, event: UsageEvent): void {
   const household = activeHousehold(app.getState());
-  const topUp = event.kind === 'count' ? topUpOf(household, event) : [];
+  const topUp =
+    event.kind === 'count' ? topUpRecordedWith(household, event) : [];
   deleteEvents(app, household.id, [event, ...topUp]);
 }
 

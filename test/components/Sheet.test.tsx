@@ -14,7 +14,7 @@ import {z} from 'zod';
 import {Button} from '../../src/components/Button';
 import {Form} from '../../src/components/form/Form';
 import {TextField} from '../../src/components/form/TextField';
-import {Sheet} from '../../src/components/Sheet';
+import {Sheet} from '../../src/components/sheet/Sheet';
 import {renderScreen} from '../support/renderScreen';
 import {fill, goBack, settle, tap} from '../support/user';
 

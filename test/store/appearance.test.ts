@@ -1,4 +1,4 @@
-import {watchAppearance} from '../../src/store/appearance';
+import {watchAppearance} from '../../src/store/appearanceWatcher';
 import {createAppStore} from '../../src/store/appStore';
 import {loadStoredData} from '../../src/store/load';
 import {changeSettings} from '../../src/store/settingsActions';

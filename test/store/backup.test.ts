@@ -1,6 +1,6 @@
 import {sampleHousehold} from '../../dev/sample/sampleHousehold';
 import {simulateHousehold} from '../../dev/sample/simulateHousehold';
-import {summaryOf} from '../../src/domain/backup';
+import {backupSummaryOf} from '../../src/domain/backup';
 import {totalsOf} from '../../src/domain/prices';
 import {deleteAllData} from '../../src/store/deleteAll';
 import {exportBackup} from '../../src/store/exportActions';
@@ -43,7 +43,7 @@ test('a home with an unreadable room still makes a backup that restores', async 
   await exportBackup(await restart(app));
 
   const [file] = app.services.shareSheet.files;
-  expect(summaryOf(await readBackup(file.text)).homeName).toBe('My home');
+  expect(backupSummaryOf(await readBackup(file.text)).homeName).toBe('My home');
 });
 
 test('a long history reports its progress in steps', async () => {

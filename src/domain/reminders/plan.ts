@@ -35,13 +35,13 @@ export function planReminders(
         told[key] = toldSoFar[key];
       }
     }
-    for (const room of outlookOf(household, dayAt(now)).rooms) {
-      const key = keyOf({householdId: household.id, roomId: room.room.id});
-      if (key in told && room.state === 'ok') {
+    for (const outlook of outlookOf(household, dayAt(now)).rooms) {
+      const key = keyOf({householdId: household.id, roomId: outlook.room.id});
+      if (key in told && outlook.state === 'ok') {
         // Once a room is ok, turning low is news again.
         told[key] = {...told[key], saysLow: false};
       }
-      pending.push(...remindersFor(room, household, told[key], situation));
+      pending.push(...remindersFor(outlook, household, told[key], situation));
     }
   }
   pending.sort((a, b) => a.at - b.at);
@@ -63,19 +63,19 @@ function toldBy(now: number, plan: ReminderPlan): ReminderPlan['told'] {
 }
 
 function remindersFor(
-  room: RoomOutlook,
+  outlook: RoomOutlook,
   household: Household,
   told: Told | undefined,
   {households, settings, now}: Situation,
 ): PlannedReminder[] {
   const home = outlookOf(household, dayAt(now));
   const away = awayDaysOf(household.trips);
-  const target = {householdId: household.id, roomId: room.room.id};
+  const target = {householdId: household.id, roomId: outlook.room.id};
   const prefix = households.length > 1 ? `${detailsOf(household).name}: ` : '';
 
-  const stock = stockWatchedBy(room, home);
-  return noticesFor(room, stock, told, settings, now).map(notice => {
-    const {title, body} = wordingOf(notice, room, home, away);
+  const stock = stockWatchedBy(outlook, home);
+  return noticesFor(outlook, stock, told, settings, now).map(notice => {
+    const {title, body} = wordingOf(notice, outlook, home, away);
     return {
       ...target,
       id: `${keyOf(target)}/${dayAt(notice.at)}`,

@@ -4,7 +4,7 @@ import {lastRollsBrought} from '../pool';
 import type {RunOut} from '../prediction';
 
 /** Rolls that run out together: one room's, or all of a home's with storage. */
-export interface Stock {
+export interface WatchedStock {
   rolls: number;
   dailyRate: number;
   runOutDay: DayNumber;
@@ -15,7 +15,7 @@ export interface Stock {
 export function stockWatchedBy(
   room: RoomOutlook,
   home: Outlook,
-): Stock | undefined {
+): WatchedStock | undefined {
   if (!home.hasStorage) {
     const restockId = room.tally.lastRestock?.id;
     return stockOf(
@@ -37,7 +37,7 @@ function stockOf(
   dailyRate: number,
   runOut: RunOut | undefined,
   restockId: string = 'none',
-): Stock | undefined {
+): WatchedStock | undefined {
   return (
     runOut && {
       rolls,

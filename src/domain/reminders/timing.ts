@@ -3,7 +3,7 @@ import type {Settings} from '../../types/settings';
 import {dayNumberAt, toDayNumber} from '../days';
 import type {RoomOutlook} from '../outlook';
 import {afterQuietHours, morningOf, type QuietHours} from './quietHours';
-import type {Stock} from './stock';
+import type {WatchedStock} from './stock';
 
 /** Outlasts the Undo toast, so that a tap taken back reminds nobody. */
 const UNDO_GRACE = 10_000;
@@ -14,13 +14,13 @@ export type ReminderSettings = QuietHours & Pick<Settings, 'leadDays'>;
 export interface Notice {
   at: number;
   saysLow: boolean;
-  runningOut?: Stock;
+  runningOut?: WatchedStock;
 }
 
 /** What a room has yet to tell, and when: one notice a day at most. */
 export function noticesFor(
   room: RoomOutlook,
-  stock: Stock | undefined,
+  stock: WatchedStock | undefined,
   told: Told | undefined,
   settings: ReminderSettings,
   now: number,
@@ -57,7 +57,7 @@ function whenLow(
 
 /** The morning `leadDays` before the run-out date, or else the next one. */
 function whenToBuy(
-  {runOutDay}: Stock,
+  {runOutDay}: WatchedStock,
   settings: ReminderSettings,
   now: number,
 ): number {

@@ -5,7 +5,7 @@ import {dayNumberAt, type DayNumber} from '../days';
 import type {Outlook, RoomOutlook} from '../outlook';
 import {stockState} from '../rooms';
 import {suggestedMove} from '../topUp';
-import type {Stock} from './stock';
+import type {WatchedStock} from './stock';
 import type {Notice} from './timing';
 
 const BUY = 'Time to buy more.';
@@ -15,26 +15,26 @@ type Wording = Pick<Reminder, 'title' | 'body'>;
 /** Written for the day on which it shows, which can be weeks away. */
 export function wordingOf(
   {at, saysLow, runningOut}: Notice,
-  room: RoomOutlook,
+  outlook: RoomOutlook,
   home: Outlook,
   away: AwayDays,
 ): Wording {
   const day = dayNumberAt(at);
   if (!runningOut) {
-    return lowWording(room, home, []);
+    return lowWording(outlook, home, []);
   }
   const runsOut = `runs out ${inDaysText(Math.max(0, runningOut.runOutDay - day))}`;
   if (saysLow) {
-    return lowWording(room, home, [`Paper ${runsOut}.`]);
+    return lowWording(outlook, home, [`Paper ${runsOut}.`]);
   }
   const rolls = rollsExpectedOn(day, runningOut, away);
-  const left = leftText(rolls, runningOut.rolls);
+  const left = expectedRollsText(rolls, runningOut.rolls);
   return home.hasStorage
     ? {
         title: `Paper ${runsOut}`,
-        body: `${left} in all, ${room.room.name} included. ${BUY}`,
+        body: `${left} in all, ${outlook.room.name} included. ${BUY}`,
       }
-    : {title: `${room.room.name} ${runsOut}`, body: `${left}. ${BUY}`};
+    : {title: `${outlook.room.name} ${runsOut}`, body: `${left}. ${BUY}`};
 }
 
 function lowWording(
@@ -50,20 +50,24 @@ function lowWording(
   );
   const move = suggestedMove({...home, rooms: roomsThen}, room.id);
   const sentences = [
-    `${leftText(rollsLeft, tally.count)}.`,
+    `${expectedRollsText(rollsLeft, tally.count)}.`,
     ...(state === 'low' ? forecast : []),
     move ? `Bring ${move.rolls} from ${move.fromRoomName}.` : BUY,
   ];
   return {title: `${room.name} is ${state}`, body: sentences.join(' ')};
 }
 
-function rollsExpectedOn(day: DayNumber, stock: Stock, away: AwayDays): number {
+function rollsExpectedOn(
+  day: DayNumber,
+  stock: WatchedStock,
+  away: AwayDays,
+): number {
   const daysLeft = homeDaysBetween(day, stock.runOutDay, away).length;
   const expected = Math.max(1, Math.round(daysLeft * stock.dailyRate));
   return Math.min(expected, stock.rolls);
 }
 
-function leftText(expected: number, recorded: number): string {
+function expectedRollsText(expected: number, recorded: number): string {
   if (expected === recorded) {
     return expected === 0 ? 'No rolls left' : `${rollsText(expected)} left`;
   }

@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {FormikValues} from 'formik';
 import type {ReactNode} from 'react';
 import type {ZodType} from 'zod';
+import {CloseScreen} from '../../components/CloseScreen';
 import {DeleteButton} from '../../components/DeleteButton';
 import {Form} from '../../components/form/Form';
 import {FormPage} from '../../components/form/FormPage';
 import {SubmitButton} from '../../components/form/SubmitButton';
-import {Leave} from '../../components/Leave';
 import {useApp, useHousehold} from '../../context/AppContext';
 import type {PlanFields} from '../../domain/plans';
 import {addPlan, deletePlan, editPlan} from '../../store/planActions';
@@ -43,7 +43,7 @@ export function PlanForm<Typed extends FormikValues>({
   }
 
   if (isDeleted) {
-    return <Leave />;
+    return <CloseScreen />;
   }
   return (
     <FormPage>

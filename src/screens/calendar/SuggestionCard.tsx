@@ -18,7 +18,7 @@ import {planSuggestedStockup} from '../../store/planActions';
 import type {Household} from '../../types/household';
 import type {Day, Money} from '../../types/records';
 import {rollsText} from '../../utils/words';
-import {amountText, runOutText, whenText} from './suggestionText';
+import {whatRunsOutText, whatToBuyText, whenText} from './suggestionText';
 
 type Props = {household: Household; onPlanned(day: Day): void};
 
@@ -65,7 +65,8 @@ export function SuggestionCard({household, onPlanned}: Props): ReactNode {
           </AppText>
         )}
         <AppText color="secondaryText">
-          {runOutText(suggestion, today, format)} {amountText(suggestion)}
+          {whatRunsOutText(suggestion, today, format)}{' '}
+          {whatToBuyText(suggestion)}
           {amount.isRough &&
             ' This is a rough guess until you have logged more.'}
         </AppText>

@@ -11,7 +11,7 @@ export function whenText(day: Day, today: Day, format: Format): string {
   return days <= 1 ? inDaysText(days) : `on ${format.day(day, today)}`;
 }
 
-export function runOutText(
+export function whatRunsOutText(
   {room, runOut}: Suggestion,
   today: Day,
   format: Format,
@@ -19,7 +19,7 @@ export function runOutText(
   return `${room?.name ?? 'Your home'} runs out ${whenText(runOut.day, today, format)}.`;
 }
 
-export function amountText({amount, product}: Suggestion): string {
+export function whatToBuyText({amount, product}: Suggestion): string {
   const {rolls, rollsPerPack, lastsDays, space} = amount;
   if (rolls === 0) {
     const pack = rollsPerPack ? `, and a pack holds ${rollsPerPack}` : '';

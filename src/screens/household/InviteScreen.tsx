@@ -1,14 +1,14 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {announce} from '../../components/announce';
 import {Button} from '../../components/Button';
+import {CloseScreen} from '../../components/CloseScreen';
 import {EmptyState} from '../../components/EmptyState';
-import {Leave} from '../../components/Leave';
 import {Page} from '../../components/Page';
 import {useAppState} from '../../context/AppContext';
 import type {ScreenProps} from '../../navigation/types';
 import {activeSharing, isOwner} from '../../store/sharingSelectors';
 import {NewInvite} from './NewInvite';
-import {memberName} from './wording';
+import {memberName} from './sharingText';
 
 export function InviteScreen({navigation}: ScreenProps<'Invite'>): ReactNode {
   const sharing = useAppState(activeSharing);
@@ -26,7 +26,7 @@ export function InviteScreen({navigation}: ScreenProps<'Invite'>): ReactNode {
   }, [news]);
 
   if (!sharing || !isOwner(sharing)) {
-    return <Leave />;
+    return <CloseScreen />;
   }
   if (!news) {
     return (

@@ -9,9 +9,9 @@ import {detailsOf} from '../../domain/household';
 import {isOwner} from '../../store/sharingSelectors';
 import type {ListedMember, Sharing} from '../../types/sharing';
 import {MemberSheet} from './MemberSheet';
-import {memberName} from './wording';
+import {memberName} from './sharingText';
 
-const roleLooks = {
+const ROLE_LOOKS = {
   owner: {icon: 'crown-outline', text: 'Owner'},
   member: {icon: 'account-outline', text: 'Member'},
 } as const;
@@ -73,7 +73,7 @@ function MemberRow({sharing, member, onChoose}: RowProps): ReactNode {
     );
   }
   const isMe = member.uid === sharing.uid;
-  const {icon, text} = roleLooks[member.role];
+  const {icon, text} = ROLE_LOOKS[member.role];
   return (
     <ListRow
       icon={icon}

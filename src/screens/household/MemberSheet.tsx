@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Sheet} from '../../components/Sheet';
+import {Sheet} from '../../components/sheet/Sheet';
 import {showToast} from '../../components/toast';
 import {useAction, useFormat} from '../../context/AppContext';
 import {useConfirm} from '../../context/ConfirmContext';
@@ -9,7 +9,7 @@ import {dayAt} from '../../domain/days';
 import type {AppStore} from '../../store/appStore';
 import {handOver, removeMember} from '../../store/sharingActions';
 import type {ListedMember} from '../../types/sharing';
-import {handOverQuestion, memberName, removeQuestion} from './wording';
+import {handOverQuestion, memberName, removeQuestion} from './sharingText';
 
 type Props = {householdId: string; member: ListedMember; onClose(): void};
 

@@ -2,16 +2,16 @@ import {useState, type ReactNode} from 'react';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {Group} from '../../components/Group';
 import {ListRow} from '../../components/ListRow';
-import {Sheet} from '../../components/Sheet';
+import {Sheet} from '../../components/sheet/Sheet';
 import {useApp} from '../../context/AppContext';
 import {changeDisplayName} from '../../store/sharingActions';
 import {isOwner} from '../../store/sharingSelectors';
 import type {Sharing} from '../../types/sharing';
 import {DisplayNameForm} from './DisplayNameForm';
+import {leaveQuestion, stopSharingQuestion} from './sharingText';
 import {useMakePrivate} from './useMakePrivate';
-import {leaveQuestion, stopSharingQuestion} from './wording';
 
-const waysOut = {
+const WAYS_OUT = {
   owner: {
     icon: 'link-variant-off',
     title: 'Stop sharing',
@@ -32,7 +32,7 @@ export function MembershipRows({sharing}: Props): ReactNode {
   const app = useApp();
   const askToMakePrivate = useMakePrivate(sharing);
   const [isRenaming, setIsRenaming] = useState(false);
-  const wayOut = isOwner(sharing) ? waysOut.owner : waysOut.member;
+  const wayOut = isOwner(sharing) ? WAYS_OUT.owner : WAYS_OUT.member;
 
   function rename(displayName: string): void {
     changeDisplayName(app, sharing.householdId, displayName);

@@ -10,7 +10,7 @@ import {useRefusal} from '../../components/useRefusal';
 import {useApp, useServices} from '../../context/AppContext';
 import {createInvite} from '../../store/sharingActions';
 import {InviteCode} from './InviteCode';
-import {inviteMessage} from './wording';
+import {inviteMessage} from './sharingText';
 
 type Props = {householdId: string};
 

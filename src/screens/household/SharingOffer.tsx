@@ -5,7 +5,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {Group} from '../../components/Group';
 import {ListRow} from '../../components/ListRow';
-import {Sheet} from '../../components/Sheet';
+import {Sheet} from '../../components/sheet/Sheet';
 import {useApp, useHousehold} from '../../context/AppContext';
 import {detailsOf} from '../../domain/household';
 import {shareHousehold} from '../../store/sharingActions';

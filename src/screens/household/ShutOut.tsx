@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {EmptyState} from '../../components/EmptyState';
 import {Group} from '../../components/Group';
 import {ListRow} from '../../components/ListRow';
-import {syncLooks} from '../../components/syncLooks';
+import {SYNC_LOOKS} from '../../components/syncLooks';
 import {showToast} from '../../components/toast';
 import {useApp, useHousehold} from '../../context/AppContext';
 import {useConfirm} from '../../context/ConfirmContext';
@@ -11,17 +11,17 @@ import {detailsOf} from '../../domain/household';
 import {forgetHousehold} from '../../store/householdActions';
 import {SYNC_STATE_TEXT} from '../../store/sharingSelectors';
 import type {Sharing} from '../../types/sharing';
+import {deleteCopyQuestion, keepCopyQuestion} from './sharingText';
 import {useMakePrivate} from './useMakePrivate';
-import {deleteCopyQuestion, keepCopyQuestion} from './wording';
 
-const explanations = {
+const EXPLANATIONS = {
   removed:
     'The owner removed you or stopped sharing. This phone still has its copy, but it no longer syncs.',
   needsInvite:
     'This phone lost its key or its sign-in, but none of its data. With a new invite from the owner, it carries on where it stopped.',
 };
 
-type Props = {sharing: Sharing; reason: keyof typeof explanations};
+type Props = {sharing: Sharing; reason: keyof typeof EXPLANATIONS};
 
 /** The choices of a phone that can no longer sync its household. */
 export function ShutOut({sharing, reason}: Props): ReactNode {
@@ -42,9 +42,9 @@ export function ShutOut({sharing, reason}: Props): ReactNode {
   return (
     <>
       <EmptyState
-        {...syncLooks[reason]}
+        {...SYNC_LOOKS[reason]}
         title={SYNC_STATE_TEXT[reason]}
-        hint={explanations[reason]}
+        hint={EXPLANATIONS[reason]}
       />
       <Group
         title={`What to do with “${name}”`}

@@ -6,7 +6,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Row} from '../../components/Row';
-import {syncLooks} from '../../components/syncLooks';
+import {SYNC_LOOKS} from '../../components/syncLooks';
 import {showToast} from '../../components/toast';
 import {useAction, useFormat, useToday} from '../../context/AppContext';
 import {dayAt} from '../../domain/days';
@@ -32,7 +32,9 @@ export function SyncCard({sharing}: Props): ReactNode {
   return (
     <Card
       title="Sync"
-      accessory={<Badge text={SYNC_STATE_TEXT[state]} {...syncLooks[state]} />}>
+      accessory={
+        <Badge text={SYNC_STATE_TEXT[state]} {...SYNC_LOOKS[state]} />
+      }>
       {progress !== undefined && (
         <ProgressBar label="Catching up" fraction={progress} />
       )}
@@ -46,7 +48,7 @@ export function SyncCard({sharing}: Props): ReactNode {
       )}
       {!!problem && (
         <Banner
-          {...syncLooks.offline}
+          {...SYNC_LOOKS.offline}
           message={`${problem} What you log is saved here and sent later.`}
         />
       )}

@@ -10,7 +10,7 @@ import {
   TWELVE_WEEKS,
   type Period,
 } from '../../domain/insights/periods';
-import {periodText} from './wording';
+import {periodText} from './insightsText';
 
 const PERIODS = [FOUR_WEEKS, TWELVE_WEEKS, TWELVE_MONTHS];
 

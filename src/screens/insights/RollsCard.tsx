@@ -7,7 +7,7 @@ import {useFormat, useToday} from '../../context/AppContext';
 import {fromDayNumber, toDayNumber} from '../../domain/days';
 import type {Period} from '../../domain/insights/periods';
 import type {UsageSpan, UsageTrend} from '../../domain/insights/usageTrend';
-import {spanText} from './wording';
+import {spanText} from './insightsText';
 
 const AVERAGE_DAYS_IN = {week: 7, month: 365 / 12};
 

@@ -7,7 +7,7 @@ import {
   type Spending,
 } from '../../domain/insights/spending';
 import {BULK_ROLLS, priceDifference} from '../../domain/prices';
-import {percentText} from './wording';
+import {percentText} from './insightsText';
 
 const NOTABLE_DIFFERENCE = 0.01;
 

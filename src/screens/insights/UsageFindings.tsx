@@ -8,7 +8,7 @@ import {
   peakOf,
   type UsageTrend,
 } from '../../domain/insights/usageTrend';
-import {percentText, periodText, spanText} from './wording';
+import {percentText, periodText, spanText} from './insightsText';
 
 /** A smaller change is within the chance of when a roll happens to end. */
 const NOTABLE_CHANGE = 0.05;

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {FlatList} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {Leave} from '../../components/Leave';
+import {CloseScreen} from '../../components/CloseScreen';
 import {usePagePadding} from '../../components/usePagePadding';
 import {useHousehold} from '../../context/AppContext';
 import {purchasesByProduct} from '../../domain/purchases';
@@ -20,7 +20,7 @@ export function ProductDetailScreen({
     ({purchases}) => purchasesByProduct(purchases).get(productId) ?? [],
   );
   if (!product) {
-    return <Leave />;
+    return <CloseScreen />;
   }
   return (
     <FlatList

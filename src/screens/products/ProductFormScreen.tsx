@@ -1,9 +1,9 @@
 import {useMemo, type ReactNode} from 'react';
+import {CloseScreen} from '../../components/CloseScreen';
 import {DeleteButton} from '../../components/DeleteButton';
 import {Form} from '../../components/form/Form';
 import {FormPage} from '../../components/form/FormPage';
 import {SubmitButton} from '../../components/form/SubmitButton';
-import {Leave} from '../../components/Leave';
 import {useApp, useCurrency, useHousehold} from '../../context/AppContext';
 import {
   productAsTyped,
@@ -53,7 +53,7 @@ export function ProductFormScreen({
   }
 
   if (productId && !product) {
-    return <Leave />;
+    return <CloseScreen />;
   }
   return (
     <FormPage>

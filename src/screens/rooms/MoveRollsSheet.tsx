@@ -3,7 +3,7 @@ import {ChoiceField} from '../../components/form/ChoiceField';
 import {Form} from '../../components/form/Form';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {TextField} from '../../components/form/TextField';
-import {Sheet} from '../../components/Sheet';
+import {Sheet} from '../../components/sheet/Sheet';
 import {useApp, useHousehold, useOutlook} from '../../context/AppContext';
 import {likelyMove} from '../../domain/forms/likelyMove';
 import {moveFormSchema} from '../../domain/forms/roomForms';

@@ -11,7 +11,7 @@ import {rollsText} from '../../utils/words';
 import {leftText} from './stockText';
 import {selectRoomOutlook} from './useRoomOutlook';
 
-export function takeWithFeedback(
+export function logUseWithFeedback(
   app: AppStore,
   roomId: string,
   rolls: number,
@@ -20,7 +20,7 @@ export function takeWithFeedback(
   giveFeedback(app, roomId, `Used ${rollsText(rolls)} in`, undo);
 }
 
-export function restockWithFeedback(
+export function logRestockWithFeedback(
   app: AppStore,
   roomId: string,
   rolls: number,

@@ -2,14 +2,15 @@ import type {ReactNode} from 'react';
 import {Group} from '../../components/Group';
 import {ListRow} from '../../components/ListRow';
 import {useFormat} from '../../context/AppContext';
-import {summaryOf, type Backup} from '../../domain/backup';
+import {backupSummaryOf, type Backup} from '../../domain/backup';
 import {dayAt} from '../../domain/days';
 
 type Props = {backup: Backup};
 
 export function BackupContents({backup}: Props): ReactNode {
   const {number, fullDay} = useFormat();
-  const {homeName, rooms, events, purchases, products} = summaryOf(backup);
+  const {homeName, rooms, events, purchases, products} =
+    backupSummaryOf(backup);
   return (
     <Group
       title="In this backup"

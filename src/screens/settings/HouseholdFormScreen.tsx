@@ -1,16 +1,16 @@
 import type {ReactNode} from 'react';
 import {Button} from '../../components/Button';
+import {CloseScreen} from '../../components/CloseScreen';
 import {Form} from '../../components/form/Form';
 import {FormPage} from '../../components/form/FormPage';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {TextField} from '../../components/form/TextField';
-import {Leave} from '../../components/Leave';
 import {showToast} from '../../components/toast';
 import {useApp, useAppState} from '../../context/AppContext';
 import {useConfirm} from '../../context/ConfirmContext';
 import {householdFormSchema} from '../../domain/forms/settingsForms';
-import {checkHomeNameIsFree} from '../../domain/homes';
 import {detailsOf} from '../../domain/household';
+import {checkHouseholdNameIsFree} from '../../domain/householdNames';
 import type {ScreenProps} from '../../navigation/types';
 import {
   addHousehold,
@@ -29,7 +29,7 @@ export function HouseholdFormScreen({navigation, route}: Props): ReactNode {
   const edited = useAppState(state => state.households.get(householdId ?? ''));
 
   function save({name}: {name: string}): void {
-    checkHomeNameIsFree(app.getState().households, name, edited);
+    checkHouseholdNameIsFree(app.getState().households, name, edited);
     if (edited) {
       editHousehold(app, edited.id, {name});
       navigation.goBack();
@@ -57,7 +57,7 @@ export function HouseholdFormScreen({navigation, route}: Props): ReactNode {
   }
 
   if (householdId && !edited) {
-    return <Leave />;
+    return <CloseScreen />;
   }
   return (
     <FormPage>

@@ -6,7 +6,7 @@ import {useAppState, useHousehold} from '../../context/AppContext';
 import {currencyName} from '../../domain/currencies';
 import {detailsOf} from '../../domain/household';
 import {activeSharing} from '../../store/sharingSelectors';
-import {sharingSummary} from '../household/wording';
+import {sharingSummary} from '../household/sharingText';
 
 export function HouseholdGroup(): ReactNode {
   const navigation = useNavigation();

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {Form} from '../../components/form/Form';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {TextField} from '../../components/form/TextField';
-import {Sheet} from '../../components/Sheet';
+import {Sheet} from '../../components/sheet/Sheet';
 import {useApp, useAppState} from '../../context/AppContext';
 import {leadDaysFormSchema} from '../../domain/forms/settingsForms';
 import {changeSettings} from '../../store/settingsActions';

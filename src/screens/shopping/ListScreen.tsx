@@ -4,7 +4,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {Page} from '../../components/Page';
 import {PillButton} from '../../components/PillButton';
 import {Row} from '../../components/Row';
-import {Sheet} from '../../components/Sheet';
+import {Sheet} from '../../components/sheet/Sheet';
 import {useToday} from '../../context/AppContext';
 import {useHouseholdOnShow} from '../../context/useHouseholdOnShow';
 import type {Basket} from '../../domain/basket';

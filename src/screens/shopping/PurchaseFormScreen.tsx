@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {CloseScreen} from '../../components/CloseScreen';
 import {FormPage} from '../../components/form/FormPage';
-import {Leave} from '../../components/Leave';
 import {useHousehold} from '../../context/AppContext';
 import type {ScreenProps} from '../../navigation/types';
 import {EditPurchaseForm} from './purchases/EditPurchaseForm';
@@ -15,7 +15,7 @@ export function PurchaseFormScreen({
     purchases.get(purchaseId ?? ''),
   );
   if (purchaseId && !purchase) {
-    return <Leave />;
+    return <CloseScreen />;
   }
   return (
     <FormPage>

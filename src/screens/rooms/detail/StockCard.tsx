@@ -6,7 +6,7 @@ import {StateBadge} from '../../../components/StateBadge';
 import {useApp, useFormat} from '../../../context/AppContext';
 import type {RoomOutlook} from '../../../domain/outlook';
 import type {Room} from '../../../types/records';
-import {restockWithFeedback, takeWithFeedback} from '../logWithFeedback';
+import {logRestockWithFeedback, logUseWithFeedback} from '../logWithFeedback';
 import {MoveOffer} from '../MoveOffer';
 import {StockBar} from '../StockBar';
 import {countText, estimateText} from '../stockText';
@@ -33,12 +33,12 @@ export function StockCard({outlook}: Props): ReactNode {
           <RollStepper
             label="Rolls used"
             titleFor={rolls => `−${rolls} used`}
-            onLog={rolls => takeWithFeedback(app, room.id, rolls)}
+            onLog={rolls => logUseWithFeedback(app, room.id, rolls)}
           />
           <RollStepper
             label="Rolls restocked"
             titleFor={rolls => `+${rolls} restock`}
-            onLog={rolls => restockWithFeedback(app, room.id, rolls)}
+            onLog={rolls => logRestockWithFeedback(app, room.id, rolls)}
           />
         </>
       )}

@@ -6,7 +6,7 @@ import {Touchable} from '../../../components/Touchable';
 import {useAction} from '../../../context/AppContext';
 import {sizes} from '../../../context/theme';
 import type {Room} from '../../../types/records';
-import {takeWithFeedback} from '../logWithFeedback';
+import {logUseWithFeedback} from '../logWithFeedback';
 import {MoveRollsSheet, useCanMoveRolls} from '../MoveRollsSheet';
 
 const SIZE = 76;
@@ -29,7 +29,7 @@ function MinusOneButton({room}: Props): ReactNode {
   return (
     <Touchable
       aria-label={`Use one roll in ${room.name}`}
-      onPress={() => run(app => takeWithFeedback(app, room.id, 1))}
+      onPress={() => run(app => logUseWithFeedback(app, room.id, 1))}
       style={styles.button}>
       <AppText variant="figure" color="primaryText">
         −1

@@ -4,7 +4,7 @@ import {Form} from '../../../components/form/Form';
 import {ProductField} from '../../../components/form/ProductField';
 import {SubmitButton} from '../../../components/form/SubmitButton';
 import {TextField} from '../../../components/form/TextField';
-import {Sheet} from '../../../components/Sheet';
+import {Sheet} from '../../../components/sheet/Sheet';
 import {useApp} from '../../../context/AppContext';
 import {itemFormSchema} from '../../../domain/forms/shoppingForms';
 import {addItem, type NewItem} from '../../../store/listActions';

@@ -2,11 +2,11 @@ import {Portal} from '@gorhom/portal';
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useMemo, useState, type ReactNode} from 'react';
 import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
-import {useConfirm} from '../context/ConfirmContext';
-import {SheetContext, useCoverScreens} from '../context/SheetContext';
-import {DISCARD_EDITS} from './ConfirmDialog';
+import {useConfirm} from '../../context/ConfirmContext';
+import {SheetContext, useCoverScreens} from '../../context/SheetContext';
+import {DISCARD_EDITS} from '../ConfirmDialog';
+import {hideToast} from '../toast';
 import {SheetPanel} from './SheetPanel';
-import {hideToast} from './toast';
 
 type Props = {
   title: string;

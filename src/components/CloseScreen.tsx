@@ -5,7 +5,7 @@ import {useCallback, type ReactNode} from 'react';
  * Stands in for a screen whose record was deleted, and closes it. Any form is
  * gone by then, so nothing asks about unsaved edits.
  */
-export function Leave(): ReactNode {
+export function CloseScreen(): ReactNode {
   const navigation = useNavigation();
   useFocusEffect(
     useCallback(() => {

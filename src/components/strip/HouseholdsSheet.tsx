@@ -5,20 +5,19 @@ import {
   useAppState,
   useHousehold,
   useToday,
-} from '../context/AppContext';
-import {homeStateOf} from '../domain/homes';
-import {detailsOf} from '../domain/household';
-import {outlookOf} from '../domain/outlook';
-import {switchHousehold} from '../store/householdActions';
-import {householdsByName} from '../store/selectors';
-import type {Household} from '../types/household';
-import {plural, rollsText} from '../utils/words';
-import {Button} from './Button';
-import {Group} from './Group';
-import {IconButton} from './IconButton';
-import {RadioRow} from './RadioRow';
-import {Sheet} from './Sheet';
-import {StateBadge} from './StateBadge';
+} from '../../context/AppContext';
+import {detailsOf} from '../../domain/household';
+import {outlookOf, worstStateOf} from '../../domain/outlook';
+import {switchHousehold} from '../../store/householdActions';
+import {householdsByName} from '../../store/selectors';
+import type {Household} from '../../types/household';
+import {plural, rollsText} from '../../utils/words';
+import {Button} from '../Button';
+import {Group} from '../Group';
+import {IconButton} from '../IconButton';
+import {RadioRow} from '../RadioRow';
+import {Sheet} from '../sheet/Sheet';
+import {StateBadge} from '../StateBadge';
 
 type Props = {onClose(): void};
 
@@ -78,7 +77,7 @@ function HouseholdRow({household, onChoose, onEdit}: RowProps): ReactNode {
   const isShared = phase !== undefined && phase !== 'removed';
   const outlook = outlookOf(household, useToday());
   const {name} = detailsOf(household);
-  const state = homeStateOf(outlook);
+  const state = worstStateOf(outlook);
   const rooms = outlook.rooms.length;
   const stock =
     rooms > 0

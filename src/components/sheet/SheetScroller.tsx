@@ -9,8 +9,8 @@ import {
   View,
   type LayoutChangeEvent,
 } from 'react-native';
-import {sizes} from '../context/theme';
-import {usePagePadding} from './usePagePadding';
+import {sizes} from '../../context/theme';
+import {usePagePadding} from '../usePagePadding';
 
 const ROOM_FOR_HINT = 40;
 

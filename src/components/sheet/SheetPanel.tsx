@@ -7,9 +7,9 @@ import {makeStyles} from '@rneui/themed';
 import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {AccessibilityInfo, View, type Text} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {sizes} from '../context/theme';
-import {AppText} from './AppText';
-import {IconButton} from './IconButton';
+import {sizes} from '../../context/theme';
+import {AppText} from '../AppText';
+import {IconButton} from '../IconButton';
 import {SheetScroller} from './SheetScroller';
 
 // The library's indexes for a sheet's two positions.

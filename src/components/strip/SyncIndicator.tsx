@@ -1,21 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {makeStyles} from '@rneui/themed';
 import type {ReactNode} from 'react';
-import {useAppState} from '../context/AppContext';
-import {sizes} from '../context/theme';
-import type {AppState} from '../store/appStore';
+import {useAppState} from '../../context/AppContext';
+import {sizes} from '../../context/theme';
+import type {AppState} from '../../store/appStore';
 import {
   activeSharing,
   SYNC_STATE_TEXT,
   syncStateOf,
   type SyncState,
-} from '../store/sharingSelectors';
-import {AppText} from './AppText';
-import {Icon} from './Icon';
-import {IconButton} from './IconButton';
-import {syncLooks} from './syncLooks';
-import {tones} from './tones';
-import {Touchable} from './Touchable';
+} from '../../store/sharingSelectors';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+import {IconButton} from '../IconButton';
+import {SYNC_LOOKS} from '../syncLooks';
+import {tones} from '../tones';
+import {Touchable} from '../Touchable';
 
 /** An icon beside the home's name while all is well, and otherwise a line under it. */
 export function SyncIndicator(): ReactNode {
@@ -26,7 +26,7 @@ export function SyncIndicator(): ReactNode {
     return null;
   }
 
-  const {icon, tone} = syncLooks[state];
+  const {icon, tone} = SYNC_LOOKS[state];
   const {color} = tones[tone];
   const label = `${SYNC_STATE_TEXT[state]}, open Household`;
   const open = (): void => navigation.navigate('Household');

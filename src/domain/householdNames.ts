@@ -2,20 +2,9 @@ import type {Household, Table} from '../types/household';
 import {LIMITS} from '../types/limits';
 import {comparableName} from '../utils/words';
 import {detailsOf} from './household';
-import type {Outlook} from './outlook';
-import type {StockState} from './rooms';
 import {RuleError} from './ruleError';
 
-/** The state of a home's worst room. */
-export function homeStateOf({rooms}: Outlook): StockState {
-  const states = rooms.map(room => room.state);
-  if (states.includes('out')) {
-    return 'out';
-  }
-  return states.includes('low') ? 'low' : 'ok';
-}
-
-export function checkHomeNameIsFree(
+export function checkHouseholdNameIsFree(
   households: Table<Household>,
   name: string,
   renamed?: Household,
@@ -27,7 +16,7 @@ export function checkHomeNameIsFree(
 }
 
 /** "Cabin", or "Cabin 2" if the phone has a Cabin already. */
-export function freeHomeName(
+export function freeHouseholdName(
   households: Table<Household>,
   name: string,
 ): string {

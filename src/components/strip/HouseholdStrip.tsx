@@ -2,22 +2,21 @@ import {makeStyles} from '@rneui/themed';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useAppState, useHousehold} from '../context/AppContext';
-import {sizes} from '../context/theme';
-import {homeStateOf} from '../domain/homes';
-import {detailsOf} from '../domain/household';
-import {outlookOf} from '../domain/outlook';
-import type {AppState} from '../store/appStore';
-import {activeHousehold} from '../store/selectors';
-import {plural} from '../utils/words';
-import {AppText} from './AppText';
-import {Badge} from './Badge';
+import {useAppState, useHousehold} from '../../context/AppContext';
+import {sizes} from '../../context/theme';
+import {detailsOf} from '../../domain/household';
+import {outlookOf, worstStateOf} from '../../domain/outlook';
+import type {AppState} from '../../store/appStore';
+import {activeHousehold} from '../../store/selectors';
+import {plural} from '../../utils/words';
+import {AppText} from '../AppText';
+import {Badge} from '../Badge';
+import {Icon} from '../Icon';
+import {Row} from '../Row';
+import {Touchable} from '../Touchable';
+import {usePageMargins} from '../usePagePadding';
 import {HouseholdsSheet} from './HouseholdsSheet';
-import {Icon} from './Icon';
-import {Row} from './Row';
 import {SyncIndicator} from './SyncIndicator';
-import {Touchable} from './Touchable';
-import {usePageMargins} from './usePagePadding';
 
 /** The header of every tab: it names the household on show and opens the others. */
 export function HouseholdStrip(): ReactNode {
@@ -59,7 +58,7 @@ function otherHomesWarning(state: AppState): string | undefined {
   const low = [...state.households.values()].filter(
     household =>
       household !== activeHousehold(state) &&
-      homeStateOf(outlookOf(household, state.today)) !== 'ok',
+      worstStateOf(outlookOf(household, state.today)) !== 'ok',
   );
   return low.length > 0 ? `${plural(low.length, 'other home')} low` : undefined;
 }

@@ -15,13 +15,15 @@ import {roomsInOrder} from '../rooms';
 import type {Cell} from './text';
 
 /** One CSV file: a row for each item, and the columns by their headings. */
-export interface Sheet<Item> {
+export interface Spreadsheet<Item> {
   items: readonly Item[];
   columns: Record<string, (item: Item) => Cell>;
 }
 
 /** Room by room, oldest first. Sorting years of rooms together would freeze the screen. */
-export function usageSheet(household: Household): Sheet<HistoryEntry> {
+export function usageSpreadsheet(
+  household: Household,
+): Spreadsheet<HistoryEntry> {
   const {rooms, members} = household;
   return {
     items: roomsInOrder(rooms).flatMap(room =>
@@ -41,7 +43,9 @@ export function usageSheet(household: Household): Sheet<HistoryEntry> {
   };
 }
 
-export function purchasesSheet(household: Household): Sheet<Purchase> {
+export function purchasesSpreadsheet(
+  household: Household,
+): Spreadsheet<Purchase> {
   const {rooms, members} = household;
   return {
     items: [...newestPurchasesFirst(household.purchases)].reverse(),
@@ -67,10 +71,10 @@ export function purchasesSheet(household: Household): Sheet<Purchase> {
   };
 }
 
-export function roomsSheet(
+export function roomsSpreadsheet(
   household: Household,
   today: Day,
-): Sheet<RoomOutlook> {
+): Spreadsheet<RoomOutlook> {
   const away = awayDaysOf(household.trips);
   return {
     items: roomsInOrder(household.rooms).map(room =>
@@ -96,7 +100,9 @@ export function roomsSheet(
   };
 }
 
-export function productsSheet(household: Household): Sheet<Product> {
+export function productsSpreadsheet(
+  household: Household,
+): Spreadsheet<Product> {
   return {
     items: productsByTitle(household.products),
     columns: {
