@@ -3,9 +3,13 @@ import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {toastFailure} from '../components/toast';
 import {detailsOf} from '../domain/household';
-import type {Outlook} from '../domain/outlook';
+import type {Outlook, RoomOutlook} from '../domain/outlook';
 import type {AppState, AppStore} from '../store/appStore';
-import {activeHousehold, activeOutlook} from '../store/selectors';
+import {
+  activeHousehold,
+  activeOutlook,
+  activeRoomOutlook,
+} from '../store/selectors';
 import {startApp} from '../store/startApp';
 import type {Household} from '../types/household';
 import type {Day} from '../types/records';
@@ -42,8 +46,16 @@ export function useHousehold<Value>(
   return useAppState(state => select(activeHousehold(state)));
 }
 
+export function useHouseholdId(): string {
+  return useHousehold(household => household.id);
+}
+
 export function useOutlook(): Outlook {
   return useAppState(activeOutlook);
+}
+
+export function useRoomOutlook(roomId: string): RoomOutlook | undefined {
+  return useAppState(state => activeRoomOutlook(state, roomId));
 }
 
 export function useToday(): Day {

@@ -27,14 +27,14 @@ const TOO_NEW =
   'A newer version of Spareroll made this backup. Update the app, then try again.';
 
 /** A backup is JSON, with one of these on each line. */
-export type BackupEntry = HouseholdRecord | UsageEvent;
+type BackupEntry = HouseholdRecord | UsageEvent;
 
 export interface Backup {
   savedAt: number;
   contents: Contents;
 }
 
-export interface BackupSummary {
+interface BackupSummary {
   homeName: string;
   rooms: number;
   events: number;

@@ -2,10 +2,9 @@ import {v5 as derivedId} from 'uuid';
 import type {Unstamped} from '../types/change';
 import type {Household, Table} from '../types/household';
 import type {Day, Product, Room, ShoppingItem} from '../types/records';
-import {compareText} from '../utils/lists';
+import {compareText, findById} from '../utils/lists';
 import {memoize} from '../utils/memoize';
 import {outlookOf, type Outlook, type RoomOutlook} from './outlook';
-import {productById} from './products';
 import {rollsShort, spaceIn, suggestedMove, type SuggestedMove} from './topUp';
 
 const AUTO_ITEM_NAMESPACE = '6f1c2b0e-5d0a-4b53-9a37-0c8e4d7f21b6';
@@ -78,7 +77,7 @@ function autoItem(
 ): ListItem {
   const {room, tally} = stock;
   const id = autoItemId(room, tally.lastFilled?.id);
-  const product = productById(household.products, room.defaultProductId);
+  const product = findById(household.products, room.defaultProductId);
   const rollsNeeded = rollsShort(stock);
   const atLeastAPack = Math.max(rollsNeeded, product?.rollsPerPack ?? 0);
   const fitted = (rolls: number): number =>
@@ -132,7 +131,7 @@ function manualItem(
     source: 'manual',
     title: record.label ?? 'Toilet paper',
     stock,
-    product: productById(household.products, record.productId),
+    product: findById(household.products, record.productId),
     rollsNeeded: record.quantityRolls,
     quantityRolls: record.quantityRolls,
     claimedBy: record.claimedBy,

@@ -39,7 +39,7 @@ export const outlookOf = memoize((household: Household, day: Day): Outlook => {
   const today = toDayNumber(day);
   const away = awayDaysOf(household.trips);
   const rooms = activeRooms(household.rooms).map(room =>
-    roomOutlookOf(room, logOf(household, room.id), today, away),
+    roomOutlookIn(household, room, today),
   );
   const hasStorage = rooms.some(({room}) => room.isStorage);
   const dailyRate = sum(rooms.map(room => room.prediction.dailyRate));
@@ -68,6 +68,17 @@ export function firstToRunOut(rooms: RoomOutlook[]): RoomOutlook | undefined {
     .sort((a, b) => daysLeft(a) - daysLeft(b))[0];
 }
 
+/** An archived room has one too. */
+export function roomOutlookIn(
+  household: Household,
+  room: Room,
+  today: DayNumber,
+): RoomOutlook {
+  const log = logOf(household, room.id);
+  return roomOutlookOf(room, log, today, awayDaysOf(household.trips));
+}
+
+/** Takes only the room's own parts, so that a tap elsewhere leaves it memoized. */
 export const roomOutlookOf = memoize(
   (room: Room, log: RoomLog, today: DayNumber, away: AwayDays): RoomOutlook => {
     const tally = tallyOf(log);

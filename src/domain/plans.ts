@@ -16,7 +16,7 @@ export function plansOf({sales, stockups, trips}: Household): Plan[] {
   return [...stockups.values(), ...sales.values(), ...trips.values()];
 }
 
-export function datesOf(plan: PlanFields): {startDate: Day; endDate: Day} {
+function datesOf(plan: PlanFields): {startDate: Day; endDate: Day} {
   return plan.type === 'stockup'
     ? {startDate: plan.date, endDate: plan.date}
     : plan;

@@ -24,14 +24,6 @@ export const productsByTitle = memoize((products: Table<Product>): Product[] =>
   ),
 );
 
-/** Nothing for no id, and for a product that has been deleted. */
-export function productById(
-  products: Table<Product>,
-  id: string | undefined,
-): Product | undefined {
-  return id === undefined ? undefined : products.get(id);
-}
-
 export function productByBarcode(
   products: Table<Product>,
   barcode: string | undefined,

@@ -10,7 +10,7 @@ import type {HouseholdRecord, UsageEvent} from '../types/records';
 import {tableNameOf} from './household';
 import {highestOrder, logOf} from './roomLog';
 
-export interface Stamp {
+interface Stamp {
   changeId: string;
   now: number;
   deviceId: string;

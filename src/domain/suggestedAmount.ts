@@ -3,7 +3,7 @@ import {sum} from '../utils/lists';
 import type {Outlook} from './outlook';
 import {packsToBuy} from './topUp';
 
-export interface Need {
+interface Need {
   /** The days of use between today and the purchase. */
   daysUntil: number;
   daysToCover: number;

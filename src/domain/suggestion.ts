@@ -1,13 +1,13 @@
 import type {Household} from '../types/household';
 import type {Day, Money, Product, Room, Sale, Stockup} from '../types/records';
+import {findById} from '../utils/lists';
 import {awayDaysOf, homeDaysBetween, shiftByHomeDays} from './away';
 import {fromDayNumber, toDayNumber} from './days';
 import {firstToRunOut, outlookOf, type RoomOutlook} from './outlook';
 import {earlierFirst, overlaps} from './plans';
 import type {RunOut} from './prediction';
 import {totalsOf} from './prices';
-import {productById} from './products';
-import {newestPurchasesFirst} from './purchases';
+import {newestPurchasesFirst, packSizeOf} from './purchases';
 import {amountToBuy, type Amount} from './suggestedAmount';
 
 const DAYS_TO_COVER = 30;
@@ -68,7 +68,7 @@ export function savingPerPack(
   household: Household,
   {productId, salePrice}: Sale,
 ): Money | undefined {
-  const product = productById(household.products, productId);
+  const product = findById(household.products, productId);
   const usual =
     product && (product.usualPrice ?? averagePackPrice(household, product));
   return usual === undefined || salePrice === undefined
@@ -125,13 +125,13 @@ function productFor(
     ...rooms.map(({room}) => room.defaultProductId),
     lastPurchase?.productId,
   ]
-    .map(id => productById(household.products, id))
+    .map(id => findById(household.products, id))
     .find(product => product !== undefined);
 }
 
 function lastPackSize({purchases}: Household): number | undefined {
   const [last] = newestPurchasesFirst(purchases);
-  return last && Math.round(last.rollsTotal / last.packs);
+  return last && Math.round(packSizeOf(last));
 }
 
 function stockupsBetween(

@@ -4,7 +4,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {StorageBanner} from '../components/StorageBanner';
-import {useHousehold} from '../context/AppContext';
+import {useHouseholdId} from '../context/AppContext';
 import {sizes} from '../context/theme';
 
 type TabScreen = {children: ReactElement};
@@ -31,7 +31,7 @@ export function stackLayout({options, children}: StackScreen): ReactElement {
 
 /** Starts afresh for each household, so that no open sheet acts on the wrong one. */
 function TabContent({children}: TabScreen): ReactNode {
-  const householdId = useHousehold(household => household.id);
+  const householdId = useHouseholdId();
   return (
     <ErrorBoundary key={householdId} fillsScreen>
       {children}

@@ -5,6 +5,7 @@ import {applyChanges} from '../domain/merge';
 import {FORMAT_VERSION, type Draft, type Unstamped} from '../types/change';
 import type {Details} from '../types/records';
 import type {StorageEntries} from '../types/services';
+import type {OnProgress} from '../utils/slices';
 import type {AppStore} from './appStore';
 import {commit, requireHousehold, saveChanges, toChange} from './commit';
 import {newRoomDraft, type NewRoom} from './roomActions';
@@ -42,7 +43,7 @@ export function addHousehold(
 export async function importHousehold(
   app: AppStore,
   contents: Contents,
-  onProgress?: (fraction: number) => void,
+  onProgress?: OnProgress,
 ): Promise<string> {
   const changes = contentsAsChanges(contents, newId);
   let household = emptyHousehold(newId());

@@ -3,7 +3,6 @@ import {roomsOf, shareOut} from '../domain/basket';
 import {dayAt} from '../domain/days';
 import {closedRecordOf, type ListItem} from '../domain/listItems';
 import {outlookOf} from '../domain/outlook';
-import {productById} from '../domain/products';
 import {
   isAlreadyCounted,
   purchaseTime,
@@ -16,6 +15,7 @@ import {RuleError} from '../domain/ruleError';
 import type {EventDraft, Unstamped} from '../types/change';
 import type {Household} from '../types/household';
 import type {Purchase, ShoppingItem} from '../types/records';
+import {findById} from '../utils/lists';
 import type {AppStore} from './appStore';
 import {commit, requireHousehold, type Undo} from './commit';
 import {activeHousehold} from './selectors';
@@ -130,7 +130,7 @@ function productCopy(
   household: Household,
   productId: string | undefined,
 ): Pick<Purchase, 'productId' | 'brand' | 'productName' | 'sheetsPerRoll'> {
-  const product = productById(household.products, productId);
+  const product = findById(household.products, productId);
   return {
     productId: product?.id,
     brand: product?.brand,

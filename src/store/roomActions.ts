@@ -17,7 +17,7 @@ export interface NewRoom extends Partial<RoomOptions> {
 }
 
 /** Give `rolls` only if the person changed it, or it may undo another phone's log. */
-export type RoomEdits = Partial<NewRoom & Pick<Room, 'archived'>>;
+type RoomEdits = Partial<NewRoom & Pick<Room, 'archived'>>;
 
 export function addRoom(app: AppStore, room: NewRoom): string {
   const household = activeHousehold(app.getState());

@@ -1,7 +1,13 @@
+import {toDayNumber} from '../domain/days';
 import {detailsOf, emptyHousehold} from '../domain/household';
-import {outlookOf, type Outlook} from '../domain/outlook';
+import {
+  outlookOf,
+  roomOutlookIn,
+  type Outlook,
+  type RoomOutlook,
+} from '../domain/outlook';
 import type {Household, Table} from '../types/household';
-import {compareText} from '../utils/lists';
+import {compareText, findById} from '../utils/lists';
 import {memoize} from '../utils/memoize';
 import type {AppState} from './appStore';
 
@@ -19,7 +25,7 @@ export const householdsByName = memoize(
 
 export function activeHousehold({households, settings}: AppState): Household {
   return (
-    households.get(settings.activeHouseholdId ?? '') ??
+    findById(households, settings.activeHouseholdId) ??
     householdsByName(households)[0] ??
     NO_HOUSEHOLD
   );
@@ -27,6 +33,16 @@ export function activeHousehold({households, settings}: AppState): Household {
 
 export function activeOutlook(state: AppState): Outlook {
   return outlookOf(activeHousehold(state), state.today);
+}
+
+/** The same object until that room changes, and undefined once it is deleted. */
+export function activeRoomOutlook(
+  state: AppState,
+  roomId: string,
+): RoomOutlook | undefined {
+  const household = activeHousehold(state);
+  const room = household.rooms.get(roomId);
+  return room && roomOutlookIn(household, room, toDayNumber(state.today));
 }
 
 export function unseenDamageCount({damagedKeys, settings}: AppState): number {

@@ -17,7 +17,7 @@ export interface Move {
   rolls: number;
 }
 
-export interface Count {
+interface Count {
   roomId: string;
   found: number;
   /** After topping up, so at least `found`. */

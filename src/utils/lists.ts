@@ -34,3 +34,11 @@ export function compareText(a: string, b: string): number {
   }
   return a < b ? -1 : 1;
 }
+
+/** `get` for an id that may be missing, such as a room's default product. */
+export function findById<T>(
+  byId: ReadonlyMap<string, T>,
+  id: string | undefined,
+): T | undefined {
+  return id === undefined ? undefined : byId.get(id);
+}

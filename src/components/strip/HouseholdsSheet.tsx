@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {
   useApp,
   useAppState,
-  useHousehold,
+  useHouseholdId,
   useToday,
 } from '../../context/AppContext';
 import {detailsOf} from '../../domain/household';
@@ -57,7 +57,7 @@ export function HouseholdsSheet({onClose}: Props): ReactNode {
         title="Add a home"
         variant="secondary"
         icon="home-plus-outline"
-        onPress={openForm}
+        onPress={() => openForm()}
       />
       <Button
         title="Join a household"
@@ -72,7 +72,7 @@ export function HouseholdsSheet({onClose}: Props): ReactNode {
 type RowProps = {household: Household; onChoose(): void; onEdit(): void};
 
 function HouseholdRow({household, onChoose, onEdit}: RowProps): ReactNode {
-  const isActive = useHousehold(active => active.id === household.id);
+  const isActive = useHouseholdId() === household.id;
   const phase = useAppState(({sharing}) => sharing.get(household.id)?.phase);
   const isShared = phase !== undefined && phase !== 'removed';
   const outlook = outlookOf(household, useToday());

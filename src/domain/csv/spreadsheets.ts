@@ -1,11 +1,11 @@
 import type {Household} from '../../types/household';
 import type {Day, Money, Product, Purchase} from '../../types/records';
+import {findById} from '../../utils/lists';
 import {MONEY_SCALE} from '../../utils/money';
-import {awayDaysOf} from '../away';
 import {dayAt, toDayNumber} from '../days';
 import {latestEntries, type HistoryEntry} from '../history';
 import {detailsOf} from '../household';
-import {roomOutlookOf, type RoomOutlook} from '../outlook';
+import {roomOutlookIn, type RoomOutlook} from '../outlook';
 import {isBulk, unitPricesOf} from '../prices';
 import {productsByTitle, productTitle} from '../products';
 import {newestPurchasesFirst} from '../purchases';
@@ -37,7 +37,7 @@ export function usageSpreadsheet(
       Change: ({change}) => change,
       'Rolls after': ({countAfter}) => countAfter,
       'Logged by': ({event}) =>
-        members.get(event.byMemberId ?? '')?.displayName,
+        findById(members, event.byMemberId)?.displayName,
       'Room ID': ({event}) => event.roomId,
     },
   };
@@ -64,7 +64,7 @@ export function purchasesSpreadsheet(
         amount(unitPricesOf(purchase).per100Sheets),
       Currency: () => detailsOf(household).currency,
       Bulk: purchase => yesOrNo(isBulk(purchase)),
-      'Bought by': ({byMemberId = ''}) => members.get(byMemberId)?.displayName,
+      'Bought by': ({byMemberId}) => findById(members, byMemberId)?.displayName,
       'Room ID': ({roomId}) => roomId,
       'Product ID': ({productId}) => productId,
     },
@@ -75,10 +75,9 @@ export function roomsSpreadsheet(
   household: Household,
   today: Day,
 ): Spreadsheet<RoomOutlook> {
-  const away = awayDaysOf(household.trips);
   return {
     items: roomsInOrder(household.rooms).map(room =>
-      roomOutlookOf(room, logOf(household, room.id), toDayNumber(today), away),
+      roomOutlookIn(household, room, toDayNumber(today)),
     ),
     columns: {
       Room: ({room}) => room.name,
@@ -92,7 +91,7 @@ export function roomsSpreadsheet(
       Storage: ({room}) => yesOrNo(room.isStorage),
       Archived: ({room}) => yesOrNo(room.archived),
       'Default product': ({room}) => {
-        const product = household.products.get(room.defaultProductId ?? '');
+        const product = findById(household.products, room.defaultProductId);
         return product && productTitle(product);
       },
       'Room ID': ({room}) => room.id,

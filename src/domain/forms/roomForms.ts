@@ -2,6 +2,7 @@ import {z} from 'zod';
 import type {Household} from '../../types/household';
 import {LIMITS} from '../../types/limits';
 import type {Room} from '../../types/records';
+import {findById} from '../../utils/lists';
 import {countOf} from '../roomLog';
 import {optionalField, textField, wholeNumberField} from './fields';
 
@@ -51,7 +52,7 @@ export const BLANK_ROOM: TypedRoom = {
 };
 
 export function roomAsTyped(household: Household, room: Room): TypedRoom {
-  const product = household.products.get(room.defaultProductId ?? '');
+  const product = findById(household.products, room.defaultProductId);
   return {
     name: room.name,
     rolls: String(countOf(household, room.id)),

@@ -3,7 +3,7 @@ import type {Room} from '../../types/records';
 import {sum} from '../../utils/lists';
 import {awayDaysOf, type AwayDays} from '../away';
 import {dayNumberAt, type DayNumber} from '../days';
-import {roomOutlookOf} from '../outlook';
+import {roomOutlookIn} from '../outlook';
 import {logOf, tallyOf} from '../roomLog';
 import {usedByDay, type DayRange} from '../usage';
 
@@ -60,10 +60,9 @@ export function withUncountedUse(
   rooms: Room[],
   today: DayNumber,
 ): DayOfUse[] {
-  const away = awayDaysOf(household.trips);
   const counted = rooms
     .filter(room => !room.archived)
-    .map(room => roomOutlookOf(room, logOf(household, room.id), today, away))
+    .map(room => roomOutlookIn(household, room, today))
     .flatMap(({tally: {lastCountAt}, prediction: {untappedRate}}) =>
       lastCountAt ? [{countDay: dayNumberAt(lastCountAt), untappedRate}] : [],
     );

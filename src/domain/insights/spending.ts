@@ -34,7 +34,7 @@ export interface Spending extends Totals {
   small: Totals;
 }
 
-export interface BrandSaving {
+interface BrandSaving {
   /** On the purchases of the period. */
   inPeriod: Money;
   /** At the rate of use, where there is one. */

@@ -12,7 +12,7 @@ import {wordingOf} from './wording';
 /** Android holds no more than this for one app. */
 const MOST_PENDING = 50;
 
-export interface Situation {
+interface Situation {
   households: Household[];
   settings: ReminderSettings;
   now: number;

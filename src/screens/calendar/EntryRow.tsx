@@ -3,8 +3,9 @@ import type {ReactNode} from 'react';
 import {ListRow} from '../../components/ListRow';
 import {useCurrency, useFormat, useHousehold} from '../../context/AppContext';
 import type {CalendarEntry} from '../../domain/calendar';
-import {productById, productTitle} from '../../domain/products';
+import {productTitle} from '../../domain/products';
 import type {Day} from '../../types/records';
+import {findById} from '../../utils/lists';
 import {rollsText} from '../../utils/words';
 import {ENTRY_LOOKS} from './entryLooks';
 
@@ -42,7 +43,7 @@ export function EntryRow({entry, day}: Props): ReactNode {
         />
       );
     case 'sale': {
-      const product = productById(products, entry.productId);
+      const product = findById(products, entry.productId);
       return (
         <ListRow
           {...look}

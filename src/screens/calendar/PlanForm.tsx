@@ -31,7 +31,9 @@ export function PlanForm<Typed extends FormikValues>({
 }: Props<Typed>): ReactNode {
   const app = useApp();
   const navigation = useNavigation();
-  const isDeleted = useHousehold(({deletedIds}) => deletedIds.has(id ?? ''));
+  const isDeleted = useHousehold(
+    ({deletedIds}) => id !== undefined && deletedIds.has(id),
+  );
 
   function save(plan: PlanFields): void {
     if (id) {

@@ -5,17 +5,17 @@ import {TextField} from '../../components/form/TextField';
 import {useCurrency, useHousehold} from '../../context/AppContext';
 import {saleFormSchema} from '../../domain/forms/planForms';
 import {priceAsTyped} from '../../domain/forms/typedNumbers';
-import {productById} from '../../domain/products';
 import type {ScreenProps} from '../../navigation/types';
+import {findById} from '../../utils/lists';
 import {DateRangeFields} from './DateRangeFields';
 import {PlanForm} from './PlanForm';
 
 export function SaleFormScreen({route}: ScreenProps<'SaleForm'>): ReactNode {
   const {id, day} = route.params;
   const currency = useCurrency();
-  const sale = useHousehold(household => household.sales.get(id ?? ''));
+  const sale = useHousehold(household => findById(household.sales, id));
   const product = useHousehold(household =>
-    productById(household.products, sale?.productId),
+    findById(household.products, sale?.productId),
   );
   return (
     <PlanForm

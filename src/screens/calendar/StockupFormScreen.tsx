@@ -5,13 +5,14 @@ import {TextField} from '../../components/form/TextField';
 import {useHousehold} from '../../context/AppContext';
 import {stockupFormSchema} from '../../domain/forms/planForms';
 import type {ScreenProps} from '../../navigation/types';
+import {findById} from '../../utils/lists';
 import {PlanForm} from './PlanForm';
 
 export function StockupFormScreen({
   route,
 }: ScreenProps<'StockupForm'>): ReactNode {
   const {id, day} = route.params;
-  const stockup = useHousehold(household => household.stockups.get(id ?? ''));
+  const stockup = useHousehold(household => findById(household.stockups, id));
   return (
     <PlanForm
       id={id}

@@ -4,12 +4,13 @@ import {TextField} from '../../components/form/TextField';
 import {useHousehold} from '../../context/AppContext';
 import {tripFormSchema} from '../../domain/forms/planForms';
 import type {ScreenProps} from '../../navigation/types';
+import {findById} from '../../utils/lists';
 import {DateRangeFields} from './DateRangeFields';
 import {PlanForm} from './PlanForm';
 
 export function TripFormScreen({route}: ScreenProps<'TripForm'>): ReactNode {
   const {id, day} = route.params;
-  const trip = useHousehold(household => household.trips.get(id ?? ''));
+  const trip = useHousehold(household => findById(household.trips, id));
   return (
     <PlanForm
       id={id}

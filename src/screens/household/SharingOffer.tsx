@@ -6,7 +6,7 @@ import {SubmitButton} from '../../components/form/SubmitButton';
 import {Group} from '../../components/Group';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/sheet/Sheet';
-import {useApp, useHousehold} from '../../context/AppContext';
+import {useApp, useHousehold, useHouseholdId} from '../../context/AppContext';
 import {detailsOf} from '../../domain/household';
 import {shareHousehold} from '../../store/sharingActions';
 import {DisplayNameForm} from './DisplayNameForm';
@@ -43,7 +43,7 @@ export function SharingOffer(): ReactNode {
 
 function CreateSheet({onClose}: {onClose(): void}): ReactNode {
   const app = useApp();
-  const householdId = useHousehold(household => household.id);
+  const householdId = useHouseholdId();
   return (
     <Sheet title="Share this home" onClose={onClose}>
       <DisplayNameForm

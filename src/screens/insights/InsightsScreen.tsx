@@ -4,6 +4,7 @@ import {useServices, useToday} from '../../context/AppContext';
 import {useHouseholdOnShow} from '../../context/useHouseholdOnShow';
 import {insightsOf} from '../../domain/insights/insights';
 import {TWELVE_WEEKS, type Period} from '../../domain/insights/periods';
+import {periodText} from './insightsText';
 import {PeriodPill} from './PeriodPill';
 import {SpendingTab} from './SpendingTab';
 import {UnderlinedTabs} from './UnderlinedTabs';
@@ -23,7 +24,7 @@ export function InsightsScreen(): ReactNode {
   const [pickedTab, setPickedTab] = useState<(typeof TABS)[number]>();
   const tab = pickedTab ?? (spending && !usage ? 'Spending' : 'Usage');
   // A column that was touched in one period means nothing in another.
-  const chartsKey = `${household.id} ${period.count} ${period.unit}`;
+  const chartsKey = periodText(period);
 
   function changePeriod(next: Period): void {
     // Or a period with no spending would switch the tab.

@@ -9,13 +9,14 @@ import {
   productAsTyped,
   productFormSchema,
 } from '../../domain/forms/productForms';
-import {productById, type NewProduct} from '../../domain/products';
+import type {NewProduct} from '../../domain/products';
 import type {ScreenProps} from '../../navigation/types';
 import {
   addProduct,
   deleteProduct,
   editProduct,
 } from '../../store/productActions';
+import {findById} from '../../utils/lists';
 import {ProductFields} from './ProductFields';
 import {returnToPurchase} from './returnToPurchase';
 
@@ -26,9 +27,7 @@ export function ProductFormScreen({
   const {productId, barcode, purpose} = route.params ?? {};
   const app = useApp();
   const currency = useCurrency();
-  const product = useHousehold(({products}) =>
-    productById(products, productId),
-  );
+  const product = useHousehold(({products}) => findById(products, productId));
   const schema = useMemo(
     () => productFormSchema(currency, product?.usualPrice),
     [currency, product?.usualPrice],

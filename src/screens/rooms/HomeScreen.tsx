@@ -21,7 +21,6 @@ const MOST_ROOMS_ABOVE_TOOLS = 5;
 /** Only the cards and the summary read the counts, so a tap leaves the list itself alone. */
 export function HomeScreen({navigation}: TabProps<'Home'>): ReactNode {
   const padding = usePagePadding({hasAddButton: true});
-  const householdId = useHousehold(household => household.id);
   const rooms = useHousehold(household => activeRooms(household.rooms));
   const isBehind = useAppState(isCatchingUp);
   const isLongList = rooms.length > MOST_ROOMS_ABOVE_TOOLS;
@@ -30,7 +29,6 @@ export function HomeScreen({navigation}: TabProps<'Home'>): ReactNode {
   return (
     <>
       <FlatList
-        key={householdId}
         data={rooms}
         renderItem={renderCard}
         initialNumToRender={6}

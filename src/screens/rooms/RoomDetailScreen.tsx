@@ -1,7 +1,7 @@
 import {useLayoutEffect, type ReactNode} from 'react';
 import {Banner} from '../../components/Banner';
 import {IconButton} from '../../components/IconButton';
-import {useAction} from '../../context/AppContext';
+import {useAction, useRoomOutlook} from '../../context/AppContext';
 import type {ScreenProps} from '../../navigation/types';
 import {unarchiveRoom} from './archiving';
 import {HistoryList} from './detail/HistoryList';
@@ -10,7 +10,6 @@ import {RecentUsageCard} from './detail/RecentUsageCard';
 import {StockCard} from './detail/StockCard';
 import {RoomGone} from './RoomGone';
 import {StockTools} from './StockTools';
-import {useRoomOutlook} from './useRoomOutlook';
 
 export function RoomDetailScreen({
   navigation,

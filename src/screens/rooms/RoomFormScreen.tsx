@@ -2,6 +2,7 @@ import {useEffect, useState, type ReactNode} from 'react';
 import {FormPage} from '../../components/form/FormPage';
 import {useHousehold} from '../../context/AppContext';
 import type {ScreenProps} from '../../navigation/types';
+import {findById} from '../../utils/lists';
 import {RemoveRoomButtons} from './form/RemoveRoomButtons';
 import {RoomForm} from './form/RoomForm';
 import {RoomGone} from './RoomGone';
@@ -11,7 +12,7 @@ export function RoomFormScreen({
   route,
 }: ScreenProps<'RoomForm'>): ReactNode {
   const roomId = route.params?.roomId;
-  const room = useHousehold(household => household.rooms.get(roomId ?? ''));
+  const room = useHousehold(household => findById(household.rooms, roomId));
   const [wasDeletedHere, setWasDeletedHere] = useState(false);
 
   // Leaves once the form is gone, or it would ask about unsaved edits.

@@ -1,6 +1,7 @@
 import {showToast} from '../../components/toast';
 import type {AppStore} from '../../store/appStore';
 import type {Undo} from '../../store/commit';
+import {activeRoomOutlook} from '../../store/selectors';
 import {
   logRestock,
   logUse,
@@ -9,7 +10,6 @@ import {
 } from '../../store/stockActions';
 import {rollsText} from '../../utils/words';
 import {leftText} from './stockText';
-import {selectRoomOutlook} from './useRoomOutlook';
 
 export function logUseWithFeedback(
   app: AppStore,
@@ -41,7 +41,7 @@ function giveFeedback(
   whatWasDone: string,
   undo: Undo,
 ): void {
-  const outlook = selectRoomOutlook(app.getState(), roomId);
+  const outlook = activeRoomOutlook(app.getState(), roomId);
   if (outlook) {
     app.services.haptics.lightTap();
     showToast(`${whatWasDone} ${outlook.room.name}. ${leftText(outlook)}.`, {

@@ -5,7 +5,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {Group} from '../../components/Group';
 import {RadioRow} from '../../components/RadioRow';
 import {usePagePadding} from '../../components/usePagePadding';
-import {useApp, useCurrency, useHousehold} from '../../context/AppContext';
+import {useApp, useCurrency, useHouseholdId} from '../../context/AppContext';
 import {sizes} from '../../context/theme';
 import {currencyName, findCurrencies} from '../../domain/currencies';
 import type {ScreenProps} from '../../navigation/types';
@@ -17,7 +17,7 @@ export function CurrencyScreen({
 }: ScreenProps<'Currency'>): ReactNode {
   const app = useApp();
   const padding = usePagePadding();
-  const householdId = useHousehold(household => household.id);
+  const householdId = useHouseholdId();
   const currency = useCurrency();
   const [search, setSearch] = useState('');
 

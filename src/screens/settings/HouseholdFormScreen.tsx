@@ -18,6 +18,7 @@ import {
   forgetHousehold,
 } from '../../store/householdActions';
 import type {Household} from '../../types/household';
+import {findById} from '../../utils/lists';
 import {sharingWarnings} from './sharingWarnings';
 
 type Props = ScreenProps<'HouseholdForm'>;
@@ -26,7 +27,7 @@ export function HouseholdFormScreen({navigation, route}: Props): ReactNode {
   const app = useApp();
   const confirm = useConfirm();
   const {householdId} = route.params;
-  const edited = useAppState(state => state.households.get(householdId ?? ''));
+  const edited = useAppState(state => findById(state.households, householdId));
 
   function save({name}: {name: string}): void {
     checkHouseholdNameIsFree(app.getState().households, name, edited);

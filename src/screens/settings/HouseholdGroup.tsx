@@ -2,7 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {Group} from '../../components/Group';
 import {ListRow} from '../../components/ListRow';
-import {useAppState, useHousehold} from '../../context/AppContext';
+import {
+  useAppState,
+  useHousehold,
+  useHouseholdId,
+} from '../../context/AppContext';
 import {currencyName} from '../../domain/currencies';
 import {detailsOf} from '../../domain/household';
 import {activeSharing} from '../../store/sharingSelectors';
@@ -10,7 +14,7 @@ import {sharingSummary} from '../household/sharingText';
 
 export function HouseholdGroup(): ReactNode {
   const navigation = useNavigation();
-  const householdId = useHousehold(household => household.id);
+  const householdId = useHouseholdId();
   const {name, currency} = useHousehold(detailsOf);
   const summary = useAppState(state => sharingSummary(activeSharing(state)));
   return (

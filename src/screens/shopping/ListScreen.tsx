@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {AddButton} from '../../components/AddButton';
 import {EmptyState} from '../../components/EmptyState';
 import {Page} from '../../components/Page';
@@ -30,9 +30,6 @@ export function ListScreen({navigation, route}: TabProps<'List'>): ReactNode {
     navigation.setParams({scanned: undefined});
     setCheckingOff(basket);
   });
-
-  // A tap on a reminder can switch homes while the sheet is open.
-  useEffect(() => setCheckingOff(undefined), [household.id]);
 
   function finishCheckOff(): void {
     guard.rest();

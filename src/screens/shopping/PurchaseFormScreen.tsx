@@ -3,6 +3,7 @@ import {CloseScreen} from '../../components/CloseScreen';
 import {FormPage} from '../../components/form/FormPage';
 import {useHousehold} from '../../context/AppContext';
 import type {ScreenProps} from '../../navigation/types';
+import {findById} from '../../utils/lists';
 import {EditPurchaseForm} from './purchases/EditPurchaseForm';
 import {NewPurchaseForm} from './purchases/NewPurchaseForm';
 
@@ -12,7 +13,7 @@ export function PurchaseFormScreen({
 }: ScreenProps<'PurchaseForm'>): ReactNode {
   const {purchaseId, scanned} = route.params ?? {};
   const purchase = useHousehold(({purchases}) =>
-    purchases.get(purchaseId ?? ''),
+    findById(purchases, purchaseId),
   );
   if (purchaseId && !purchase) {
     return <CloseScreen />;

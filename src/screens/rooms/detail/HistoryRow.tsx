@@ -7,6 +7,7 @@ import {useFormat, useHousehold, useToday} from '../../../context/AppContext';
 import {sizes} from '../../../context/theme';
 import {dayAt} from '../../../domain/days';
 import type {HistoryEntry} from '../../../domain/history';
+import {findById} from '../../../utils/lists';
 import {rollsText} from '../../../utils/words';
 import {DeleteEntryButton} from './DeleteEntryButton';
 
@@ -20,9 +21,9 @@ export const HistoryRow = memo(function RowOfHistory({
   const styles = useStyles();
   const format = useFormat();
   const today = useToday();
-  const {at, kind, byMemberId = ''} = entry.event;
+  const {at, kind, byMemberId} = entry.event;
   const who = useHousehold(
-    household => household.members.get(byMemberId)?.displayName,
+    household => findById(household.members, byMemberId)?.displayName,
   );
   const day = dayAt(at) === today ? 'Today' : format.day(dayAt(at), today);
   const {icon, title} = whatHappened(entry);

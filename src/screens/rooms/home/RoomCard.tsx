@@ -2,9 +2,9 @@ import {memo, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Row} from '../../../components/Row';
+import {useRoomOutlook} from '../../../context/AppContext';
 import {sizes} from '../../../context/theme';
 import {MoveOffer} from '../MoveOffer';
-import {useRoomOutlook} from '../useRoomOutlook';
 import {RoomButton} from './RoomButton';
 import {RoomFacts} from './RoomFacts';
 

@@ -5,6 +5,7 @@ import {dayAt} from '../../../domain/days';
 import {isBulk} from '../../../domain/prices';
 import {purchaseTitle} from '../../../domain/purchases';
 import type {Purchase} from '../../../types/records';
+import {findById} from '../../../utils/lists';
 import {DealCard} from './DealCard';
 import {contentsText, factsText} from './purchaseText';
 
@@ -15,7 +16,7 @@ export function PurchaseCard({purchase}: Props): ReactNode {
   const day = useFormat().day(dayAt(purchase.at), useToday());
   const contents = useHousehold(household => contentsText(household, purchase));
   const buyer = useHousehold(({members}) =>
-    members.get(purchase.byMemberId ?? ''),
+    findById(members, purchase.byMemberId),
   );
   return (
     <DealCard
