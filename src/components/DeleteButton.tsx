@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
-import {useAction} from '../context/AppContext';
-import {useConfirm} from '../context/ConfirmContext';
 import {Button} from './Button';
+import {useAskToDelete} from './useAskToDelete';
 
 type Props = {
   /** "purchase" */
@@ -12,26 +11,13 @@ type Props = {
 };
 
 export function DeleteButton({noun, consequence, onDelete}: Props): ReactNode {
-  const confirm = useConfirm();
-  const run = useAction();
-
-  async function askToDelete(): Promise<void> {
-    const isSure = await confirm({
-      title: `Delete the ${noun}?`,
-      message: consequence,
-      confirmTitle: 'Delete',
-      isDestructive: true,
-    });
-    if (isSure) {
-      run(onDelete);
-    }
-  }
-
+  const askToDelete = useAskToDelete();
+  const question = {title: `Delete the ${noun}?`, message: consequence};
   return (
     <Button
       variant="destructive"
       title={`Delete ${noun}`}
-      onPress={askToDelete}
+      onPress={() => askToDelete(question, onDelete)}
     />
   );
 }

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useColors} from '../context/ThemeContext';
 import {AppText} from './AppText';
 import {Card} from './Card';
+import {GroupTitle} from './GroupTitle';
 
 type Props = {
   title?: string;
@@ -16,15 +17,7 @@ export function Group({title, footnote, children}: Props): ReactNode {
   const colors = useColors();
   return (
     <View style={styles.group}>
-      {!!title && (
-        <AppText
-          role="heading"
-          variant="label"
-          color="secondaryText"
-          style={styles.title}>
-          {title}
-        </AppText>
-      )}
+      {!!title && <GroupTitle>{title}</GroupTitle>}
       <Card style={styles.card}>
         <View>
           {Children.map(Children.toArray(children), (row, index) => (
@@ -49,7 +42,6 @@ export function Group({title, footnote, children}: Props): ReactNode {
 
 const styles = StyleSheet.create({
   group: {gap: 6},
-  title: {marginTop: 6, marginHorizontal: 4},
   card: {padding: 0, overflow: 'hidden'},
   footnote: {marginHorizontal: 4},
 });

@@ -17,3 +17,16 @@ export function memoize<Subject extends object, Rest extends unknown[], Result>(
     return result;
   };
 }
+
+/** Remembers a result for good, for each set of options with the same JSON. */
+export function memoizeByValue<Options, Result>(
+  compute: (options: Options) => Result,
+): (options: Options) => Result {
+  const remembered = new Map<string, Result>();
+  return options => {
+    const key = JSON.stringify(options);
+    const result = remembered.get(key) ?? compute(options);
+    remembered.set(key, result);
+    return result;
+  };
+}

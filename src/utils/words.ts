@@ -12,6 +12,11 @@ export function inDaysText(days: number): string {
   return ['today', 'tomorrow'][days] ?? `in ${days} days`;
 }
 
+/** Joins the facts that are known. */
+export function factsText(...facts: (string | false | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
 /** Trimmed, with each run of white space as one space. */
 export function tidyText(text: string): string {
   return text.replace(/\s+/g, ' ').trim();

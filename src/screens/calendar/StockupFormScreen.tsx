@@ -6,6 +6,7 @@ import {useHousehold} from '../../context/AppContext';
 import {stockupFormSchema} from '../../domain/forms/planForms';
 import type {ScreenProps} from '../../navigation/types';
 import {findById} from '../../utils/lists';
+import {NoteField} from './NoteField';
 import {PlanForm} from './PlanForm';
 
 export function StockupFormScreen({
@@ -34,12 +35,7 @@ export function StockupFormScreen({
           selectTextOnFocus
         />
       </FieldRow>
-      <TextField
-        name="note"
-        label="Note"
-        hint="Optional."
-        icon="note-text-outline"
-      />
+      <NoteField />
     </PlanForm>
   );
 }

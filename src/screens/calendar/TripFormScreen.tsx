@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {AppText} from '../../components/AppText';
-import {TextField} from '../../components/form/TextField';
 import {useHousehold} from '../../context/AppContext';
 import {tripFormSchema} from '../../domain/forms/planForms';
 import type {ScreenProps} from '../../navigation/types';
 import {findById} from '../../utils/lists';
 import {DateRangeFields} from './DateRangeFields';
+import {NoteField} from './NoteField';
 import {PlanForm} from './PlanForm';
 
 export function TripFormScreen({route}: ScreenProps<'TripForm'>): ReactNode {
@@ -27,12 +27,7 @@ export function TripFormScreen({route}: ScreenProps<'TripForm'>): ReactNode {
         they push the run-out date back.
       </AppText>
       <DateRangeFields />
-      <TextField
-        name="note"
-        label="Note"
-        hint="Optional."
-        icon="note-text-outline"
-      />
+      <NoteField />
     </PlanForm>
   );
 }

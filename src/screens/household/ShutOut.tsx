@@ -5,9 +5,10 @@ import {Group} from '../../components/Group';
 import {ListRow} from '../../components/ListRow';
 import {SYNC_LOOKS} from '../../components/syncLooks';
 import {showToast} from '../../components/toast';
-import {useApp, useHousehold} from '../../context/AppContext';
-import {useConfirm} from '../../context/ConfirmContext';
+import {useAskToDelete} from '../../components/useAskToDelete';
+import {useHousehold} from '../../context/AppContext';
 import {detailsOf} from '../../domain/household';
+import type {AppStore} from '../../store/appStore';
 import {forgetHousehold} from '../../store/householdActions';
 import {SYNC_STATE_TEXT} from '../../store/sharingSelectors';
 import type {Sharing} from '../../types/sharing';
@@ -25,18 +26,15 @@ type Props = {sharing: Sharing; reason: keyof typeof EXPLANATIONS};
 
 /** The choices of a phone that can no longer sync its household. */
 export function ShutOut({sharing, reason}: Props): ReactNode {
-  const app = useApp();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const askToDelete = useAskToDelete();
   const askToMakePrivate = useMakePrivate(sharing);
   const {name} = useHousehold(detailsOf);
 
-  async function askToDelete(): Promise<void> {
-    if (await confirm(deleteCopyQuestion(name))) {
-      navigation.goBack();
-      forgetHousehold(app, sharing.householdId);
-      showToast(`Deleted ${name}`);
-    }
+  function deleteCopy(app: AppStore): void {
+    navigation.goBack();
+    forgetHousehold(app, sharing.householdId);
+    showToast(`Deleted ${name}.`);
   }
 
   return (
@@ -63,7 +61,7 @@ export function ShutOut({sharing, reason}: Props): ReactNode {
           isDestructive
           icon="trash-can-outline"
           title="Delete from this phone"
-          onPress={askToDelete}
+          onPress={() => askToDelete(deleteCopyQuestion(name), deleteCopy)}
         />
       </Group>
     </>

@@ -79,9 +79,8 @@ function useLastSyncText({lastSyncAt}: Sharing): string {
   if (lastSyncAt === undefined) {
     return 'Not yet';
   }
-  const day = dayAt(lastSyncAt);
-  const dayText = day === today ? 'Today' : format.day(day, today);
-  return `${dayText} at ${format.time(lastSyncAt)}`;
+  const day = format.dayOrToday(dayAt(lastSyncAt), today);
+  return `${day} at ${format.time(lastSyncAt)}`;
 }
 
 function waitingText({phase, waiting}: Sharing): string {

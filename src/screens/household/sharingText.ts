@@ -1,4 +1,5 @@
 import type {Question} from '../../components/ConfirmDialog';
+import type {DeleteQuestion} from '../../components/useAskToDelete';
 import {SYNC_STATE_TEXT, syncStateOf} from '../../store/sharingSelectors';
 import type {ListedMember, Sharing} from '../../types/sharing';
 import {plural} from '../../utils/words';
@@ -74,13 +75,11 @@ export function keepCopyQuestion(sharing: Sharing): Question {
   };
 }
 
-export function deleteCopyQuestion(homeName: string): Question {
+export function deleteCopyQuestion(homeName: string): DeleteQuestion {
   return {
     title: `Delete your copy of “${homeName}”?`,
     message:
       'Everything in it goes from this phone. Other phones keep theirs. This can’t be undone.',
-    confirmTitle: 'Delete',
-    isDestructive: true,
   };
 }
 

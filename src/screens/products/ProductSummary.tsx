@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Group} from '../../components/Group';
+import {GroupTitle} from '../../components/GroupTitle';
 import {ListRow} from '../../components/ListRow';
 import {PillButton} from '../../components/PillButton';
 import {Row} from '../../components/Row';
@@ -18,7 +19,7 @@ import {
 } from '../../domain/prices';
 import {productTitle, usualDealOf} from '../../domain/products';
 import type {Product, Purchase} from '../../types/records';
-import {factsText} from '../shopping/purchases/purchaseText';
+import {factsText} from '../../utils/words';
 import {packText} from './productText';
 
 type Props = {product: Product; history: Purchase[]};
@@ -49,13 +50,7 @@ export function ProductSummary({product, history}: Props): ReactNode {
         </Row>
       </Card>
       <PriceRows product={product} history={history} />
-      <AppText
-        role="heading"
-        variant="label"
-        color="secondaryText"
-        style={styles.heading}>
-        Price history
-      </AppText>
+      <GroupTitle>Price history</GroupTitle>
     </View>
   );
 }
@@ -104,5 +99,4 @@ function PriceRows({product, history}: Props): ReactNode {
 const styles = StyleSheet.create({
   summary: {gap: sizes.gap},
   titles: {flexGrow: 1, flexBasis: '60%'},
-  heading: {marginTop: 6, marginHorizontal: 4},
 });

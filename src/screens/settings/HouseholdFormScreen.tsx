@@ -1,31 +1,23 @@
 import type {ReactNode} from 'react';
-import {Button} from '../../components/Button';
 import {CloseScreen} from '../../components/CloseScreen';
 import {Form} from '../../components/form/Form';
 import {FormPage} from '../../components/form/FormPage';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {TextField} from '../../components/form/TextField';
-import {showToast} from '../../components/toast';
 import {useApp, useAppState} from '../../context/AppContext';
-import {useConfirm} from '../../context/ConfirmContext';
 import {householdFormSchema} from '../../domain/forms/settingsForms';
 import {detailsOf} from '../../domain/household';
 import {checkHouseholdNameIsFree} from '../../domain/householdNames';
 import type {ScreenProps} from '../../navigation/types';
-import {
-  addHousehold,
-  editHousehold,
-  forgetHousehold,
-} from '../../store/householdActions';
-import type {Household} from '../../types/household';
+import {addHousehold, editHousehold} from '../../store/householdActions';
 import {findById} from '../../utils/lists';
-import {sharingWarnings} from './sharingWarnings';
+import {DeleteHouseholdButton} from './DeleteHouseholdButton';
 
-type Props = ScreenProps<'HouseholdForm'>;
-
-export function HouseholdFormScreen({navigation, route}: Props): ReactNode {
+export function HouseholdFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'HouseholdForm'>): ReactNode {
   const app = useApp();
-  const confirm = useConfirm();
   const {householdId} = route.params;
   const edited = useAppState(state => findById(state.households, householdId));
 
@@ -37,23 +29,6 @@ export function HouseholdFormScreen({navigation, route}: Props): ReactNode {
     } else {
       addHousehold(app, name);
       navigation.popTo('Tabs', {screen: 'Home'});
-    }
-  }
-
-  async function askToDelete(household: Household): Promise<void> {
-    const {name} = detailsOf(household);
-    const isConfirmed = await confirm({
-      title: `Delete “${name}”?`,
-      message: [
-        'Its rooms, history, purchases and products go from this phone. This can’t be undone.',
-        ...sharingWarnings(app.getState(), [household]),
-      ].join('\n\n'),
-      confirmTitle: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      forgetHousehold(app, household.id);
-      showToast(`Deleted ${name}`);
     }
   }
 
@@ -75,14 +50,7 @@ export function HouseholdFormScreen({navigation, route}: Props): ReactNode {
           autoFocus={!edited}
         />
         <SubmitButton />
-        {edited && (
-          <Button
-            title="Delete this home"
-            variant="destructive"
-            icon="trash-can-outline"
-            onPress={() => askToDelete(edited)}
-          />
-        )}
+        {edited && <DeleteHouseholdButton household={edited} />}
       </Form>
     </FormPage>
   );

@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {GroupTitle} from '../../../components/GroupTitle';
 import {useOwnsKeyboard} from '../../../components/useOwnsKeyboard';
 import {usePagePadding} from '../../../components/usePagePadding';
 import {useHousehold} from '../../../context/AppContext';
@@ -44,13 +44,7 @@ export function HistoryList({roomId, children}: Props): ReactNode {
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
-          <AppText
-            role="heading"
-            variant="label"
-            color="secondaryText"
-            style={styles.title}>
-            History
-          </AppText>
+          <GroupTitle>History</GroupTitle>
         </View>
       }
     />
@@ -59,6 +53,5 @@ export function HistoryList({roomId, children}: Props): ReactNode {
 
 const styles = StyleSheet.create({
   rows: {gap: 0},
-  header: {gap: sizes.gap},
-  title: {marginVertical: 6, marginHorizontal: 4},
+  header: {gap: sizes.gap, marginBottom: 6},
 });

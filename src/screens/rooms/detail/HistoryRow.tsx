@@ -8,7 +8,7 @@ import {sizes} from '../../../context/theme';
 import {dayAt} from '../../../domain/days';
 import type {HistoryEntry} from '../../../domain/history';
 import {findById} from '../../../utils/lists';
-import {rollsText} from '../../../utils/words';
+import {factsText, rollsText} from '../../../utils/words';
 import {DeleteEntryButton} from './DeleteEntryButton';
 
 type Props = {entry: HistoryEntry; isFirst: boolean; isLast: boolean};
@@ -25,7 +25,7 @@ export const HistoryRow = memo(function RowOfHistory({
   const who = useHousehold(
     household => findById(household.members, byMemberId)?.displayName,
   );
-  const day = dayAt(at) === today ? 'Today' : format.day(dayAt(at), today);
+  const day = format.dayOrToday(dayAt(at), today);
   const {icon, title} = whatHappened(entry);
   const feedsPrediction = kind === 'use' || kind === 'count';
 
@@ -34,7 +34,7 @@ export const HistoryRow = memo(function RowOfHistory({
       <ListRow
         icon={icon}
         title={title}
-        subtitle={[day, format.time(at), who].filter(Boolean).join(' · ')}
+        subtitle={factsText(day, format.time(at), who)}
         value={`${entry.countAfter} left`}
         iconColor={entry.change > 0 ? 'ok' : 'secondaryText'}
         accessory={

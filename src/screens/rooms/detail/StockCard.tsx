@@ -6,6 +6,7 @@ import {StateBadge} from '../../../components/StateBadge';
 import {useApp, useFormat} from '../../../context/AppContext';
 import type {RoomOutlook} from '../../../domain/outlook';
 import type {Room} from '../../../types/records';
+import {factsText} from '../../../utils/words';
 import {logRestockWithFeedback, logUseWithFeedback} from '../logWithFeedback';
 import {MoveOffer} from '../MoveOffer';
 import {StockBar} from '../StockBar';
@@ -47,11 +48,9 @@ export function StockCard({outlook}: Props): ReactNode {
 }
 
 function setupText({isStorage, threshold, capacity}: Room): string {
-  return [
+  return factsText(
     isStorage && 'Storage',
     `Low at ${threshold}`,
-    capacity && `Holds ${capacity}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    capacity !== undefined && `Holds ${capacity}`,
+  );
 }

@@ -7,7 +7,8 @@ import {Row} from '../../../components/Row';
 import {Touchable} from '../../../components/Touchable';
 import {useCurrency, useFormat} from '../../../context/AppContext';
 import {unitPricesOf, type Deal} from '../../../domain/prices';
-import {factsText, unitPricesText} from './purchaseText';
+import {factsText} from '../../../utils/words';
+import {unitPricesText} from './purchaseText';
 
 type Props = {
   title: string;

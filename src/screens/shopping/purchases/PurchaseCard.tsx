@@ -6,8 +6,9 @@ import {isBulk} from '../../../domain/prices';
 import {purchaseTitle} from '../../../domain/purchases';
 import type {Purchase} from '../../../types/records';
 import {findById} from '../../../utils/lists';
+import {factsText} from '../../../utils/words';
 import {DealCard} from './DealCard';
-import {contentsText, factsText} from './purchaseText';
+import {contentsText} from './purchaseText';
 
 type Props = {purchase: Purchase};
 

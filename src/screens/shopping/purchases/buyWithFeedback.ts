@@ -6,7 +6,8 @@ import type {AppStore} from '../../../store/appStore';
 import {addPurchase} from '../../../store/purchaseActions';
 import {activeHousehold} from '../../../store/selectors';
 import {formatFor} from '../../../utils/format';
-import {contentsText, factsText} from './purchaseText';
+import {factsText} from '../../../utils/words';
+import {contentsText} from './purchaseText';
 
 /** Books a purchase, and says what was booked in a toast with Undo. */
 export function buyWithFeedback(

@@ -4,7 +4,7 @@ import type {Unstamped} from '../../../types/change';
 import type {Household} from '../../../types/household';
 import type {Purchase} from '../../../types/records';
 import type {Format} from '../../../utils/format';
-import {plural} from '../../../utils/words';
+import {factsText, plural} from '../../../utils/words';
 
 /** A price this close to the usual one is not worth calling higher or lower. */
 const SAME_PRICE_PERCENT = 3;
@@ -12,11 +12,6 @@ const SAME_PRICE_PERCENT = 3;
 /** "2 packs of 6" */
 export function packsText(packs: number, rollsPerPack: number): string {
   return `${plural(packs, 'pack')} of ${rollsPerPack}`;
-}
-
-/** Joins the facts that are known. */
-export function factsText(...facts: (string | false | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
 }
 
 /** "$0.75 a roll · $0.38 per 100 sheets" */
