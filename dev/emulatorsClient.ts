@@ -9,6 +9,7 @@ import {
   connectFirestoreEmulator,
   initializeFirestore,
 } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import {connectFunctionsEmulator, getFunctions} from 'firebase/functions';
 import firebaseJson from '../firebase.json';
 import previewJson from '../firebase.preview.json';
@@ -44,11 +45,17 @@ export function connectToEmulators(
   const firestore = initializeFirestore(app, {
     experimentalAutoDetectLongPolling: false,
   });
+  const firestoreLite = lite.getFirestore(app);
   const functions = getFunctions(app);
   connectAuthEmulator(auth, `http://${at.auth.host}:${at.auth.port}`, {
     disableWarnings: true,
   });
   connectFirestoreEmulator(firestore, at.firestore.host, at.firestore.port);
+  lite.connectFirestoreEmulator(
+    firestoreLite,
+    at.firestore.host,
+    at.firestore.port,
+  );
   connectFunctionsEmulator(functions, at.functions.host, at.functions.port);
-  return {auth, firestore, functions};
+  return {auth, firestore, firestoreLite, functions};
 }

@@ -53,7 +53,12 @@ export interface Observer<Value> {
  * offline, `saveProfile` and `sendParcel` stay pending.
  */
 export interface Cloud
-  extends CloudAccount, CloudFunctions, CloudMembers, CloudParcels {
+  extends
+    CloudAccount,
+    CloudFunctions,
+    CloudMembers,
+    CloudParcels,
+    CloudBacklog {
   /** Pauses listeners and pending writes, or resumes them without delay. */
   setOnline(isOnline: boolean): Promise<void>;
 }
@@ -91,15 +96,18 @@ export interface CloudMembers {
 
 export interface CloudParcels {
   sendParcel(serverId: string, parcel: OutgoingParcel): Promise<void>;
-  countParcels(serverId: string, since: number): Promise<number>;
-  /** Oldest first. */
-  readParcels(serverId: string, page: ParcelPage): Promise<Parcel[]>;
   /** Reports what is there, even if that is nothing, and then what is added. */
   watchParcels(
     serverId: string,
     since: number,
     observer: Observer<Parcel[]>,
   ): () => void;
+}
+
+export interface CloudBacklog {
+  countParcels(serverId: string, since: number): Promise<number>;
+  /** Oldest first. */
+  readParcels(serverId: string, page: ParcelPage): Promise<Parcel[]>;
 }
 
 export interface ParcelPage {

@@ -3,35 +3,22 @@ import {
   addDoc,
   collection,
   type CollectionReference,
-  documentId,
+  type DocumentData,
   type Firestore,
   type FirestoreError,
-  getCountFromServer,
-  getDocsFromServer,
-  limit,
   onSnapshot,
-  orderBy,
   query,
   type Query,
-  type QueryDocumentSnapshot,
   serverTimestamp,
-  startAfter,
-  Timestamp,
   where,
 } from 'firebase/firestore';
 import type {CloudParcels, Observer, Parcel} from '../../types/cloud';
 import {signedInUid} from './account';
 import {throwCloudError, toCloudError} from './errors';
 
-function toParcel(snapshot: QueryDocumentSnapshot): Parcel {
-  const {at, deviceId, epoch, ciphertext} = snapshot.data();
-  return {id: snapshot.id, at: at.toMillis(), deviceId, epoch, ciphertext};
-}
-
-/** Keeps the server's microseconds, where `Timestamp.fromMillis` rounds down. */
-function toTimestamp(at: number): Timestamp {
-  const micros = Math.round(at * 1000);
-  return new Timestamp(Math.floor(micros / 1e6), (micros % 1e6) * 1000);
+export function toParcel(id: string, fields: DocumentData): Parcel {
+  const {at, deviceId, epoch, ciphertext} = fields;
+  return {id, at: at.toMillis(), deviceId, epoch, ciphertext};
 }
 
 function watchAdded(parcels: Query, observer: Observer<Parcel[]>): () => void {
@@ -44,7 +31,7 @@ function watchAdded(parcels: Query, observer: Observer<Parcel[]>): () => void {
       const changes = snapshot.docChanges({includeMetadataChanges: true});
       for (const {type, doc} of changes) {
         if (type !== 'removed' && !doc.metadata.hasPendingWrites) {
-          unreported.set(doc.id, toParcel(doc));
+          unreported.set(doc.id, toParcel(doc.id, doc.data()));
         }
       }
       // A snapshot from the cache may have gaps, which a cursor would jump.
@@ -63,12 +50,7 @@ export function parcelCalls(firestore: Firestore, auth: Auth): CloudParcels {
   const parcelsOf = (serverId: string): CollectionReference =>
     collection(firestore, 'households', serverId, 'changes');
   const parcelsSince = (serverId: string, since: number): Query =>
-    query(
-      parcelsOf(serverId),
-      where('at', '>=', toTimestamp(since)),
-      orderBy('at'),
-      orderBy(documentId()),
-    );
+    query(parcelsOf(serverId), where('at', '>=', new Date(since)));
 
   return {
     async sendParcel(serverId, parcel) {
@@ -82,19 +64,6 @@ export function parcelCalls(firestore: Firestore, auth: Auth): CloudParcels {
           throwCloudError(error);
         }
       });
-    },
-
-    countParcels: (serverId, since) =>
-      getCountFromServer(parcelsSince(serverId, since)).then(
-        result => result.data().count,
-        throwCloudError,
-      ),
-
-    async readParcels(serverId, {since, after, size}) {
-      const start = after ? [startAfter(toTimestamp(after.at), after.id)] : [];
-      const page = query(parcelsSince(serverId, since), ...start, limit(size));
-      const {docs} = await getDocsFromServer(page).catch(throwCloudError);
-      return docs.map(toParcel);
     },
 
     watchParcels: (serverId, since, observer) =>

@@ -2,6 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {type FirebaseOptions, initializeApp} from 'firebase/app';
 import {getReactNativePersistence, initializeAuth} from 'firebase/auth';
 import {getFirestore} from 'firebase/firestore';
+import {getFirestore as getFirestoreLite} from 'firebase/firestore/lite';
 import {getFunctions} from 'firebase/functions';
 import type {Cloud} from '../../types/cloud';
 import {createFirebaseCloud} from './cloud';
@@ -18,6 +19,7 @@ export function connectFromPhone(settings: FirebaseOptions): Cloud {
       persistence: getReactNativePersistence(storage),
     }),
     firestore: getFirestore(app),
+    firestoreLite: getFirestoreLite(app),
     functions: getFunctions(app, functionsAddress(settings)),
   });
 }
