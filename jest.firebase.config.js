@@ -9,5 +9,7 @@ module.exports = {
   transformIgnorePatterns: ['/node_modules/(?!@?firebase|uuid|@stablelib|d3-)'],
   // The emulators need the other cores.
   maxWorkers: 1,
+  // Closed Firebase clients can keep Node alive for most of a minute.
+  forceExit: true,
   testTimeout: 300_000,
 };

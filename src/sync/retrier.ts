@@ -27,14 +27,14 @@ export class Retrier {
     this.running = stopped.then(() => this.run(signal));
   }
 
-  /** Cuts the wait short, if it is waiting. */
+  /** Ends the wait now, or keeps the next one short if an attempt is under way. */
   hurry(): void {
+    this.resetBackoff();
     if (this.timer !== undefined) {
       this.start();
     }
   }
 
-  /** For a long attempt to say that it is going well. */
   resetBackoff(): void {
     this.failures = 0;
   }

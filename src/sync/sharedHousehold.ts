@@ -94,7 +94,7 @@ export class SharedHousehold {
     // The server hears of an intent only once a kill can no longer lose it.
     await this.host.writes.settled();
     await this.loadOnce();
-    if (this.link.phase === 'removed') {
+    if (signal.aborted || this.link.phase === 'removed') {
       return;
     }
     try {

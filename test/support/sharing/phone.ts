@@ -75,7 +75,8 @@ export class Phone<Access extends CloudAccess = CloudAccess> {
       ...this.device,
       storage: process.guard(this.device.storage),
       keychain: process.guard(this.device.keychain),
-      loadCloud: async () => process.guard(await this.cloud.load()),
+      loadCloud: async () =>
+        process.guard(await process.guard(this.cloud).load()),
     });
     this.stopApp = startApp(this.app);
     await eventually(() => expect(this.app.getState().status).toBe('ready'));
