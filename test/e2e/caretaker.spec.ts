@@ -1,4 +1,13 @@
-import {expect, fill, openTab, restart, tap, test} from './support/phone';
+import {
+  button,
+  expect,
+  fill,
+  onboard,
+  openTab,
+  restart,
+  tap,
+  test,
+} from './support/phone';
 
 test('a caretaker who only counts gets an estimate, a date and a list', async ({
   context,
@@ -6,7 +15,7 @@ test('a caretaker who only counts gets an estimate, a date and a list', async ({
 }) => {
   await context.clock.setSystemTime('2027-01-02T10:00Z');
   const phone = await openPhone('a');
-  const card = phone.getByRole('button', {name: /^Mum’s bath, .*Low at 4/});
+  const card = button(phone, /^Mum’s bath, .*Low at 4/);
 
   async function openAppOn(day: string) {
     await context.clock.setSystemTime(`${day}T10:00Z`);
@@ -14,9 +23,7 @@ test('a caretaker who only counts gets an estimate, a date and a list', async ({
   }
 
   await test.step('first visit: 19 rolls', async () => {
-    await fill(phone, 'Room name', 'Mum’s bath');
-    await fill(phone, 'Rolls now', '19');
-    await tap(phone, 'Get started');
+    await onboard(phone, 'Mum’s bath', 19);
     await expect(card).toContainText('Not enough data');
   });
 
@@ -37,9 +44,7 @@ test('a caretaker who only counts gets an estimate, a date and a list', async ({
   await test.step('six more: the room lists itself', async () => {
     await openAppOn('2027-02-01');
     await openTab(phone, 'List');
-    await expect(
-      phone.getByRole('button', {name: 'Check off Mum’s bath'}),
-    ).toBeVisible();
+    await expect(button(phone, 'Check off Mum’s bath')).toBeVisible();
   });
 
   await test.step('third visit: count and top up', async () => {

@@ -1,16 +1,17 @@
 import type {Page} from '@playwright/test';
 import {
+  choose,
   expect,
+  expectRolls,
   fill,
+  goBack,
+  onboard,
   openTab,
   restart,
   showToCamera,
   tap,
   test,
 } from './support/phone';
-
-const choose = (phone: Page, name: string) =>
-  phone.getByRole('radio', {name, exact: true}).click();
 
 async function scanFamilyPack(phone: Page) {
   await openTab(phone, 'List');
@@ -24,7 +25,7 @@ async function scanFamilyPack(phone: Page) {
   await fill(phone, 'Usual price', '18.99');
   await tap(phone, 'Save');
   await expect(phone.getByText('$18.99')).toBeVisible();
-  await phone.getByLabel(/back$/i).filter({visible: true}).click();
+  await goBack(phone);
 }
 
 async function addRoom(phone: Page, kind: string, name: string, rolls: number) {
@@ -39,16 +40,13 @@ async function addRoom(phone: Page, kind: string, name: string, rolls: number) {
 async function expectOnHome(phone: Page, rollsByRoom: Record<string, number>) {
   await openTab(phone, 'Home');
   for (const [room, rolls] of Object.entries(rollsByRoom)) {
-    const name = new RegExp(`^${room}, ${rolls} roll`);
-    await expect(phone.getByRole('button', {name})).toBeVisible();
+    await expectRolls(phone, room, rolls);
   }
 }
 
 // Every room is low at 4, and the main bath has one roll left.
 test.beforeEach(async ({phone}) => {
-  await fill(phone, 'Room name', 'Downstairs');
-  await fill(phone, 'Rolls now', '8');
-  await tap(phone, 'Get started');
+  await onboard(phone, 'Downstairs', 8);
   await scanFamilyPack(phone);
   await openTab(phone, 'Home');
   await addRoom(phone, 'Bathroom', 'Main bath', 1);

@@ -1,5 +1,5 @@
 import type {Locator} from '@playwright/test';
-import {expect, loadSample, openTab, tap, test} from './support/phone';
+import {button, expect, loadSample, openTab, tap, test} from './support/phone';
 
 /** Drags across the middle of something, from its right side to its left. */
 async function slideLeft(target: Locator, distance: number) {
@@ -30,9 +30,9 @@ test('swiping the calendar to the left turns to the next month', async ({
   await openTab(phone, 'Calendar');
   await tap(phone, 'Previous month');
 
-  await slideLeft(phone.getByRole('button', {name: /^Saturday/}).first(), 150);
+  await slideLeft(button(phone, 'Saturday, February 6, 2027'), 150);
 
-  await expect(phone.getByRole('button', {name: /^Today/})).toBeVisible();
+  await expect(button(phone, /^Today, Wednesday, March 10/)).toBeVisible();
 });
 
 test('a tap beside an open sheet closes it', async ({phone}) => {

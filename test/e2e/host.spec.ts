@@ -1,11 +1,25 @@
 import type {Page} from '@playwright/test';
-import {expect, fill, openTab, restart, tap, test} from './support/phone';
+import {
+  button,
+  choose,
+  expect,
+  fill,
+  onboard,
+  openTab,
+  restart,
+  tap,
+  test,
+} from './support/phone';
 
-const button = (phone: Page, name: RegExp) => phone.getByRole('button', {name});
 const strip = (phone: Page) => button(phone, /switch home$/);
 
-const remindersOn = (phone: Page) =>
-  phone.evaluate(() => window.phone.conditions.getState().reminders);
+async function reminderTitled(phone: Page, title: string) {
+  const found = await phone.waitForFunction(wanted => {
+    const {reminders} = window.phone.conditions.getState();
+    return reminders.find(reminder => reminder.title === wanted);
+  }, title);
+  return found.jsonValue();
+}
 
 async function nameHome(phone: Page, action: string, name: string) {
   await strip(phone).click();
@@ -16,9 +30,9 @@ async function nameHome(phone: Page, action: string, name: string) {
 
 // The Harbour flat has just turned low, and the Garden flat is on show.
 test.beforeEach(async ({phone}) => {
-  await fill(phone, 'Room name', 'Shower room');
-  await fill(phone, 'Rolls now', '5');
-  await tap(phone, 'Get started');
+  // In quiet hours, so that its reminder is still pending however long this takes.
+  await phone.clock.setSystemTime('2027-03-10T22:00Z');
+  await onboard(phone, 'Shower room', 5);
   await nameHome(phone, 'Edit My home', 'Harbour flat');
   await tap(phone, 'Use one roll in Shower room');
 
@@ -36,7 +50,7 @@ test('a host with two flats shops for the one that is low', async ({phone}) => {
   await expect(strip(phone)).toContainText('1 other home low');
 
   await strip(phone).click();
-  await phone.getByRole('radio', {name: /^Harbour flat.*low$/}).click();
+  await choose(phone, /^Harbour flat.*low$/);
 
   await expect(button(phone, /^Check off Shower room/)).toBeVisible();
 });
@@ -44,12 +58,14 @@ test('a host with two flats shops for the one that is low', async ({phone}) => {
 test('a reminder takes a host to the room in the other flat', async ({
   phone,
 }) => {
-  const [latest] = (await remindersOn(phone)).sort((a, b) => b.at - a.at);
-  expect(latest.title).toMatch(/^Harbour flat: Shower room/);
+  const reminder = await reminderTitled(
+    phone,
+    'Harbour flat: Shower room is low',
+  );
   await restart(phone);
   await expect(strip(phone)).toContainText('Garden flat');
 
-  await phone.evaluate(target => window.phone.tapReminder(target), latest);
+  await phone.evaluate(target => window.phone.tapReminder(target), reminder);
 
   await expect(phone.getByRole('heading', {name: 'Shower room'})).toBeVisible();
 });
@@ -60,7 +76,7 @@ test('a host moves a flat to a new phone with a backup', async ({
 }) => {
   await openTab(phone, 'Settings');
   const download = phone.waitForEvent('download');
-  await button(phone, /^Back up this home/).click();
+  await tap(phone, /^Back up this home/);
   const backupPath = await (await download).path();
 
   const newPhone = await openPhone('b');

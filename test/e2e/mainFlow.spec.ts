@@ -1,4 +1,12 @@
-import {expect, fill, openTab, restart, tap, test} from './support/phone';
+import {
+  expect,
+  fill,
+  onboard,
+  openTab,
+  restart,
+  tap,
+  test,
+} from './support/phone';
 
 test('a room is set up, runs low, is shopped for, and is all there after a restart', async ({
   phone,
@@ -8,9 +16,7 @@ test('a room is set up, runs low, is shopped for, and is all there after a resta
   });
 
   await test.step('set up a room', async () => {
-    await fill(phone, 'Room name', 'Main bath');
-    await fill(phone, 'Rolls now', '5');
-    await tap(phone, 'Get started');
+    await onboard(phone, 'Main bath', 5);
     await expect(card).toHaveAccessibleName(/5 rolls, OK/);
   });
 

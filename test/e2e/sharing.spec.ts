@@ -3,7 +3,10 @@ import {readFile} from 'node:fs/promises';
 import {hasEmulators} from './support/emulators';
 import {
   expect,
+  expectRolls,
   fill,
+  goBack,
+  onboard,
   openTab,
   restart,
   setConditions,
@@ -13,16 +16,9 @@ import {
 
 test.skip(!hasEmulators, 'Needs the emulators: use npm run test:e2e.');
 
-function expectRolls(phone: Page, rolls: number) {
-  const card = phone.getByRole('button', {name: `Main bath, ${rolls} rolls`});
-  return expect(card).toBeVisible();
-}
-
 /** Gives the message that holds the invite. The preview "sends" it as a file. */
 async function shareTenRolls(phone: Page) {
-  await fill(phone, 'Room name', 'Main bath');
-  await fill(phone, 'Rolls now', '10');
-  await tap(phone, 'Get started');
+  await onboard(phone, 'Main bath', 10);
   await openTab(phone, 'Settings');
   await tap(phone, 'Household, Share this home, or join one');
   await tap(phone, 'Create shared household');
@@ -51,9 +47,9 @@ test('check 8: a log made offline survives a restart and adds up with one made o
   const ann = await openPhone('a');
   const ben = await openPhone('b');
   await join(ben, await shareTenRolls(ann));
-  await expectRolls(ben, 10);
+  await expectRolls(ben, 'Main bath', 10);
   await tap(ann, 'Done');
-  await ann.getByLabel(/back$/i).filter({visible: true}).click();
+  await goBack(ann);
   await openTab(ann, 'Home');
 
   await setConditions(ann, {isOnline: false});
@@ -61,10 +57,10 @@ test('check 8: a log made offline survives a restart and adds up with one made o
   await tap(ben, 'Use one roll in Main bath');
   await restart(ann);
   await expect(ann.getByText('Offline — will sync')).toBeVisible();
-  await expectRolls(ann, 9);
-  await expectRolls(ben, 9);
+  await expectRolls(ann, 'Main bath', 9);
+  await expectRolls(ben, 'Main bath', 9);
 
   await setConditions(ann, {isOnline: true});
-  await expectRolls(ann, 8);
-  await expectRolls(ben, 8);
+  await expectRolls(ann, 'Main bath', 8);
+  await expectRolls(ben, 'Main bath', 8);
 });
