@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
+import {renderTab} from '../support/renderTab';
 import {addLowBath, addSixPack} from '../support/shopping';
-import {openList} from '../support/shoppingScreens';
 import {homeIn} from '../support/store';
 import {choose, fill, openTab, tap} from '../support/user';
 
 test('check 5: checking off 2 packs of 6 at 9.00 refills the room and records the purchase', async () => {
-  const {app} = await openList(home => {
+  const {app} = await renderTab('List', home => {
     addSixPack(home, {usualPrice: undefined});
     addLowBath(home, {rolls: 2});
   });

@@ -1,9 +1,9 @@
+import {renderTab} from '../support/renderTab';
 import {addSixPack} from '../support/shopping';
-import {openList, typedIn} from '../support/shoppingScreens';
-import {settle, tap} from '../support/user';
+import {settle, tap, typedIn} from '../support/user';
 
 test('check 9: an unknown barcode opens the product form with only the barcode filled in', async () => {
-  const {services} = await openList(home =>
+  const {services} = await renderTab('List', home =>
     addSixPack(home, {barcode: '012345678905'}),
   );
   await tap('Products');

@@ -23,7 +23,7 @@ test('after a refusal, Home links to the phone’s settings', async () => {
   expect(services.system.timesSettingsOpened).toBe(1);
 });
 
-test('it goes by itself once permission is given', async () => {
+test('the banner goes by itself once permission is given', async () => {
   const {services} = await renderHomeWith('refused');
   expect(banner()).toBeVisible();
 
@@ -33,7 +33,7 @@ test('it goes by itself once permission is given', async () => {
   expect(banner()).toBeNull();
 });
 
-test('someone who was never asked can say yes from it', async () => {
+test('someone who was never asked can say yes from the banner', async () => {
   const {services} = await renderHomeWith('notAsked');
 
   await tap('Turn on');

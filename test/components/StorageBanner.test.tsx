@@ -1,15 +1,13 @@
 import {screen} from '@testing-library/react-native';
-import {addHousehold} from '../../src/store/householdActions';
 import {SETTINGS_KEY} from '../../src/store/saving/keys';
 import {changeSettings} from '../../src/store/settingsActions';
-import {renderApp, restartApp} from '../support/renderApp';
+import {restartApp} from '../support/renderApp';
+import {renderHome} from '../support/rooms';
 import {settle, tap} from '../support/user';
-
-const renderHome = () => renderApp({seed: app => addHousehold(app, 'Flat')});
 
 describe('a failed save', () => {
   async function failASave() {
-    const {app, services} = await renderHome();
+    const {app, services} = await renderHome([]);
     services.storage.failsWrites = true;
     await settle(() => changeSettings(app, {leadDays: 5}));
     return services.storage;
@@ -33,7 +31,7 @@ describe('a failed save', () => {
 
 describe('a damaged value', () => {
   async function startWithDamage() {
-    const {services} = await renderHome();
+    const {services} = await renderHome([]);
     services.storage.entries[SETTINGS_KEY] = '{"cut sh';
     await restartApp(services);
   }

@@ -5,14 +5,11 @@ import {
   Platform,
   View,
 } from 'react-native';
-import {openRoom, renderHome} from '../support/rooms';
+import {GUEST_BATH, MAIN_BATH, openRoom, renderHome} from '../support/rooms';
 import {settle, tap} from '../support/user';
 
 async function openRoomDetail() {
-  await renderHome([
-    {name: 'Main bath', rolls: 8, threshold: 4},
-    {name: 'Guest bath', rolls: 8, threshold: 4},
-  ]);
+  await renderHome([MAIN_BATH, GUEST_BATH]);
   await openRoom('Main bath');
 }
 

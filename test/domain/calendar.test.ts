@@ -1,7 +1,9 @@
 import {calendarMonthOf} from '../../src/domain/calendar';
 import {addPlan} from '../../src/store/planActions';
-import {addRoom, editRoom} from '../../src/store/roomActions';
+import {editRoom} from '../../src/store/roomActions';
 import {addUsedRoom, daily} from '../support/history';
+import {addSale, addTrip} from '../support/plans';
+import {addCloset} from '../support/shopping';
 import {homeIn, openHome} from '../support/store';
 import {describeInEachZone} from '../support/timeZone';
 
@@ -12,9 +14,6 @@ const entriesIn = (app, month = '2027-03-10') =>
   [...monthIn(app, month)].flatMap(([day, entries]) =>
     entries.map(entry => `${day} ${entry.room?.name ?? entry.type}`),
   );
-
-const addSale = (app, startDate, endDate) =>
-  addPlan(app, {type: 'sale', store: 'FreshWay', startDate, endDate});
 
 describeInEachZone('the calendar', () => {
   test('a sale on 2027-03-01 shows on 1 March', async () => {
@@ -49,21 +48,21 @@ describeInEachZone('the calendar', () => {
     ]);
   });
 
-  test('days away show, and push the run-out date back', async () => {
+  test('a trip shows on each of its days', async () => {
+    const app = await openHome();
+    addTrip(app, '2027-03-13', '2027-03-14');
+
+    expect(entriesIn(app)).toEqual(['2027-03-13 trip', '2027-03-14 trip']);
+  });
+
+  test('a trip pushes the run-out date back', async () => {
     const app = await openHome();
     addUsedRoom(app, daily(1, 7), {rolls: 10});
 
-    addPlan(app, {
-      type: 'trip',
-      startDate: '2027-03-13',
-      endDate: '2027-03-14',
-    });
+    addTrip(app, '2027-03-13', '2027-03-14');
 
-    expect(entriesIn(app)).toEqual([
-      '2027-03-13 trip',
-      '2027-03-14 trip',
-      '2027-03-22 Main bath',
-    ]);
+    const runOuts = entriesIn(app).filter(entry => !entry.endsWith('trip'));
+    expect(runOuts).toEqual(['2027-03-22 Main bath']);
   });
 
   test('February of a leap year ends on the 29th', async () => {
@@ -77,7 +76,7 @@ test('with storage, only the whole home’s run-out date shows', async () => {
   const app = await openHome();
   addUsedRoom(app, daily(1, 7), {rolls: 2});
 
-  addRoom(app, {name: 'Closet', rolls: 16, threshold: 4, isStorage: true});
+  addCloset(app, 16);
 
   expect(entriesIn(app)).toEqual(['2027-03-28 runOut']);
 });

@@ -1,10 +1,10 @@
 import {addRoom, editRoom} from '../../src/store/roomActions';
 import {activeOutlook} from '../../src/store/selectors';
 import {logRestock, logUse, moveRolls} from '../../src/store/stockActions';
+import {daily} from '../support/history';
+import {addCloset} from '../support/shopping';
 import {logDaily, openHome, outlookIn, passDays} from '../support/store';
 import {describeInEachZone} from '../support/timeZone';
-
-const days = (length, rolls) => Array(length).fill(rolls);
 
 async function bathUsing(rollsByDay, rollsLeft = 10) {
   const app = await openHome();
@@ -15,20 +15,20 @@ async function bathUsing(rollsByDay, rollsLeft = 10) {
 }
 
 test('a room with no usage has no run-out date', async () => {
-  const {outlook} = await bathUsing(days(20, 0));
+  const {outlook} = await bathUsing(daily(0, 20));
 
   expect(outlook().runOut).toBeUndefined();
 });
 
 describeInEachZone('28 days at a roll a day with 10 left', () => {
   test('gives 10 days when the last log is today', async () => {
-    const {outlook} = await bathUsing(days(28, 1));
+    const {outlook} = await bathUsing(daily(1, 28));
 
     expect(outlook().runOut).toEqual({daysLeft: 10, day: '2027-04-16'});
   });
 
   test('gives 10 days when the last log was yesterday', async () => {
-    const {outlook} = await bathUsing([...days(28, 1), 0]);
+    const {outlook} = await bathUsing([...daily(1, 28), 0]);
 
     expect(outlook().runOut).toEqual({daysLeft: 10, day: '2027-04-17'});
   });
@@ -48,13 +48,13 @@ describe('the window', () => {
   });
 
   test.each([0, 1])('is at most 56 days, with %i used today', async today => {
-    const {outlook} = await bathUsing([...days(70, 1), today]);
+    const {outlook} = await bathUsing([...daily(1, 70), today]);
 
     expect(outlook().prediction.sampleDays).toBe(56);
   });
 
   test('forgets what was used before it', async () => {
-    const {outlook} = await bathUsing([50, ...days(56, 1)]);
+    const {outlook} = await bathUsing([50, ...daily(1, 56)]);
 
     expect(outlook().prediction.dailyRate).toBe(1);
   });
@@ -62,19 +62,19 @@ describe('the window', () => {
 
 describe('the daily rate', () => {
   test('weighs the newer week twice as much', async () => {
-    const {outlook} = await bathUsing([...days(7, 1), ...days(7, 4)]);
+    const {outlook} = await bathUsing([...daily(1, 7), ...daily(4, 7)]);
 
     expect(outlook().prediction.dailyRate).toBe(3);
   });
 
   test('weighs a short oldest week by its days', async () => {
-    const {outlook} = await bathUsing([5, 5, ...days(7, 1)]);
+    const {outlook} = await bathUsing([5, 5, ...daily(1, 7)]);
 
     expect(outlook().prediction.dailyRate).toBe(1.5);
   });
 
   test('ignores a restock', async () => {
-    const {app, bath, outlook} = await bathUsing(days(7, 1));
+    const {app, bath, outlook} = await bathUsing(daily(1, 7));
 
     logRestock(app, bath, 12);
 
@@ -82,7 +82,7 @@ describe('the daily rate', () => {
   });
 
   test('ignores a correction', async () => {
-    const {app, bath, outlook} = await bathUsing(days(7, 1));
+    const {app, bath, outlook} = await bathUsing(daily(1, 7));
 
     editRoom(app, bath, {rolls: 1});
 
@@ -90,7 +90,7 @@ describe('the daily rate', () => {
   });
 
   test('ignores a move', async () => {
-    const {app, bath, outlook} = await bathUsing(days(7, 1));
+    const {app, bath, outlook} = await bathUsing(daily(1, 7));
     const guest = addRoom(app, {name: 'Guest', rolls: 0, threshold: 1});
 
     moveRolls(app, {fromRoomId: bath, toRoomId: guest, rolls: 4});
@@ -112,13 +112,13 @@ test.each([
   [41, 'medium'],
   [42, 'high'],
 ])('%i days of data give %s confidence', async (length, confidence) => {
-  const {outlook} = await bathUsing(days(length, 1));
+  const {outlook} = await bathUsing(daily(1, length));
 
   expect(outlook().prediction.confidence).toBe(confidence);
 });
 
 test('a room that has gone unused for the whole window has no date', async () => {
-  const {app, outlook} = await bathUsing(days(7, 1));
+  const {app, outlook} = await bathUsing(daily(1, 7));
 
   passDays(app, 57);
 
@@ -151,7 +151,7 @@ describe('the household’s run-out date', () => {
   test('with storage, comes from all its rolls and all its use', async () => {
     const {app, daysLeft} = await twoBaths();
 
-    addRoom(app, {name: 'Closet', rolls: 20, threshold: 4, isStorage: true});
+    addCloset(app, 20);
 
     expect(daysLeft()).toBe(17);
   });

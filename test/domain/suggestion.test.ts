@@ -1,8 +1,9 @@
 import {savingPerPack, suggestionFor} from '../../src/domain/suggestion';
 import {addPlan} from '../../src/store/planActions';
-import {addProduct} from '../../src/store/productActions';
 import {addRoom} from '../../src/store/roomActions';
 import {addPastPurchase, addUsedRoom, daily} from '../support/history';
+import {addSale, addTrip} from '../support/plans';
+import {addCloset, addSixPack} from '../support/shopping';
 import {homeIn, openHome} from '../support/store';
 import {describeInEachZone} from '../support/timeZone';
 
@@ -10,35 +11,13 @@ const LEAD_DAYS = 3;
 
 const suggestionIn = app => suggestionFor(homeIn(app), '2027-03-10', LEAD_DAYS);
 
-const addSale = (app, startDate, endDate, fields = {}) =>
-  addPlan(app, {
-    type: 'sale',
-    store: 'FreshWay',
-    startDate,
-    endDate,
-    ...fields,
-  });
-
-const addPackOf = (app, rollsPerPack, usualPrice?) =>
-  addProduct(app, {
-    brand: 'Cloudsoft',
-    name: 'Quilted',
-    ply: 3,
-    sheetsPerRoll: 160,
-    rollsPerPack,
-    usualPrice,
-  });
-
 /** Uses a roll a day, so ten rolls run out on 20 March. */
 async function homeWithBath({rollsPerPack, ...room} = {}) {
   const app = await openHome();
-  const defaultProductId = rollsPerPack && addPackOf(app, rollsPerPack);
+  const defaultProductId = rollsPerPack && addSixPack(app, {rollsPerPack});
   addUsedRoom(app, daily(1, 7), {rolls: 10, defaultProductId, ...room});
   return app;
 }
-
-const addCloset = (app, fields) =>
-  addRoom(app, {name: 'Closet', threshold: 4, isStorage: true, ...fields});
 
 test('there is no suggestion without usage', async () => {
   const app = await openHome();
@@ -94,18 +73,14 @@ describeInEachZone('the day to shop', () => {
 
   test('comes before days away that fall in the lead time', async () => {
     const app = await homeWithBath();
-    addPlan(app, {
-      type: 'trip',
-      startDate: '2027-03-19',
-      endDate: '2027-03-25',
-    });
+    addTrip(app, '2027-03-19', '2027-03-25');
 
     expect(suggestionIn(app).day).toBe('2027-03-17');
   });
 
   test('follows the whole home’s date when there is storage', async () => {
     const app = await homeWithBath({rolls: 1});
-    addCloset(app, {rolls: 20});
+    addCloset(app, 20);
 
     expect(suggestionIn(app).day).toBe('2027-03-28');
   });
@@ -131,7 +106,9 @@ describe('the amount to buy', () => {
 
   test('is in packs of the product that is on sale', async () => {
     const app = await homeWithBath({rollsPerPack: 9});
-    addSale(app, '2027-03-15', '2027-03-16', {productId: addPackOf(app, 24)});
+    addSale(app, '2027-03-15', '2027-03-16', {
+      productId: addSixPack(app, {rollsPerPack: 24}),
+    });
 
     expect(suggestionIn(app).amount.rollsPerPack).toBe(24);
   });
@@ -192,7 +169,7 @@ describe('the amount to buy', () => {
 
   test('fits the capacity of the storage', async () => {
     const app = await homeWithBath();
-    addCloset(app, {rolls: 20, capacity: 24});
+    addCloset(app, 20, {capacity: 24});
 
     expect(suggestionIn(app).amount.rolls).toBe(24);
   });
@@ -228,7 +205,7 @@ describe('what a pack saves in a sale', () => {
 
   test('is its usual price less the sale price', async () => {
     const app = await openHome();
-    const productId = addPackOf(app, 24, 14_990);
+    const productId = addSixPack(app, {usualPrice: 14_990});
     addSale(app, '2027-03-15', '2027-03-16', {productId, salePrice: 11_990});
 
     expect(savingIn(app)).toBe(3000);
@@ -236,7 +213,7 @@ describe('what a pack saves in a sale', () => {
 
   test('goes by what the home has paid when there is no usual price', async () => {
     const app = await openHome();
-    const productId = addPackOf(app, 6);
+    const productId = addSixPack(app, {usualPrice: undefined});
     addPastPurchase(app, '2027-03-01T10:00', {
       productId,
       packs: 2,

@@ -16,6 +16,5 @@ export function fakeDateTimePicker() {
     props: view.props,
     /** Takes a local time, such as `2027-03-01T12:00`. */
     pick: (moment: string | Date) => openPicker().onPick(new Date(moment)),
-    cancel: () => openPicker().onCancel(),
   });
 }

@@ -20,7 +20,7 @@ async function usedPhone() {
   return app;
 }
 
-test('it leaves nothing in storage', async () => {
+test('deleting all data leaves nothing in storage', async () => {
   const app = await usedPhone();
 
   await deleteAllData(app);
@@ -29,7 +29,7 @@ test('it leaves nothing in storage', async () => {
   expect(app.services.storage.entries).toEqual({});
 });
 
-test('it leaves nothing in the keychain', async () => {
+test('deleting all data leaves nothing in the keychain', async () => {
   const app = await usedPhone();
 
   await deleteAllData(app);
@@ -37,7 +37,7 @@ test('it leaves nothing in the keychain', async () => {
   expect(await app.services.keychain.names()).toEqual([]);
 });
 
-test('it leaves no reminder', async () => {
+test('deleting all data leaves no reminder', async () => {
   const app = await usedPhone();
 
   await deleteAllData(app);
@@ -45,7 +45,7 @@ test('it leaves no reminder', async () => {
   expect(await pendingIn(app)).toEqual([]);
 });
 
-test('it puts the settings back to their defaults', async () => {
+test('deleting all data puts the settings back to their defaults', async () => {
   const app = await usedPhone();
 
   await deleteAllData(app);
@@ -54,7 +54,7 @@ test('it puts the settings back to their defaults', async () => {
 });
 
 test.each([2, 3])(
-  'the next start finishes it after a kill at write %i',
+  'the next start finishes deleting after a kill at write %i',
   async write => {
     const app = await usedPhone();
     app.services.storage.killAtWrite(write);
@@ -86,7 +86,7 @@ describe('when the keychain fails', () => {
     expect(await pendingIn(await deleteWithLockedKeychain())).toEqual([]);
   });
 
-  test('Retry finishes it', async () => {
+  test('Retry finishes deleting', async () => {
     const app = await deleteWithLockedKeychain();
 
     await loadStoredData(app);

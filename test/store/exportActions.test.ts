@@ -1,11 +1,12 @@
 import Papa from 'papaparse';
-import {commit} from '../../src/store/commit';
 import {exportBackup, exportCsv} from '../../src/store/exportActions';
 import {addRoom, deleteRoom} from '../../src/store/roomActions';
 import {logUse} from '../../src/store/stockActions';
 import {FakeClock} from '../fakes/clock';
 import {fakeLocale} from '../fakes/locale';
-import {homeIn, openHome} from '../support/store';
+import {addPastPurchase} from '../support/history';
+import {addSixPack} from '../support/shopping';
+import {openHome} from '../support/store';
 import type {TestStore} from '../support/store';
 import {describeInEachZone} from '../support/timeZone';
 
@@ -19,22 +20,12 @@ async function homeWithRoom(name = 'Main bath') {
 }
 
 function buy(app: TestStore, roomId: string) {
-  commit(app, homeIn(app).id, {
-    records: [
-      {
-        type: 'purchase',
-        id: 'purchase',
-        roomId,
-        brand: 'Cloudsoft',
-        sheetsPerRoll: 200,
-        packs: 1,
-        rollsTotal: 30,
-        pricePaid: 1234500,
-        at: app.services.clock.now(),
-        restocks: [],
-        itemIds: [],
-      },
-    ],
+  addPastPurchase(app, '2027-01-31T23:30', {
+    roomId,
+    brand: 'Cloudsoft',
+    sheetsPerRoll: 200,
+    rollsTotal: 30,
+    pricePaid: 1_234_500,
   });
 }
 
@@ -152,20 +143,7 @@ test.each(['=1+1', '+1 floor', '-1 floor', '@home', '007', '1-2', '2E1'])(
 
 test('a barcode stays text, with its zeros', async () => {
   const {app} = await homeWithRoom();
-  commit(app, homeIn(app).id, {
-    records: [
-      {
-        type: 'product',
-        id: 'product',
-        barcode: '0012345678905',
-        brand: 'Cloudsoft',
-        name: 'Quilted',
-        ply: 3,
-        sheetsPerRoll: 200,
-        rollsPerPack: 12,
-      },
-    ],
-  });
+  addSixPack(app, {barcode: '0012345678905', usualPrice: undefined});
 
   expect(await exported(app, 'products')).toMatchObject([
     {Brand: 'Cloudsoft', Barcode: "'0012345678905", 'Usual price': ''},

@@ -7,6 +7,7 @@ import {unseenDamageCount} from '../../src/store/selectors';
 import {acknowledgeDamage} from '../../src/store/settingsActions';
 import {logRestock, logUse} from '../../src/store/stockActions';
 import {FakeStorage} from '../fakes/storage';
+import {backgroundWork} from '../support/runningStore';
 import {
   eventsIn,
   homeIn,
@@ -29,7 +30,6 @@ beforeEach(async () => {
 
 afterEach(() => app.writes.stopRetrying());
 
-const nextTurn = () => new Promise(resolve => setImmediate(resolve));
 const pageKey = page => `${logPrefix(homeIn(app).id)}${bath}/${page}`;
 
 async function tap(times) {
@@ -83,7 +83,7 @@ describe('a failed write', () => {
     storage.failsWrites = true;
     logUse(app, bath);
     logUse(app, bath);
-    await nextTurn();
+    await backgroundWork();
   });
 
   async function recover() {

@@ -6,6 +6,7 @@ import {
   logUse,
   moveRolls,
 } from '../../src/store/stockActions';
+import {addCloset} from '../support/shopping';
 import {eventsIn, openHome, rollsIn} from '../support/store';
 
 let app;
@@ -14,12 +15,7 @@ let closet;
 
 beforeEach(async () => {
   app = await openHome();
-  closet = addRoom(app, {
-    name: 'Closet',
-    rolls: 20,
-    threshold: 4,
-    isStorage: true,
-  });
+  closet = addCloset(app, 20);
   bath = addRoom(app, {name: 'Bath', rolls: 1, threshold: 2});
 });
 

@@ -29,8 +29,18 @@ export const addBathWithProduct = (app: AppStore) =>
   addLowBath(app, {defaultProductId: addSixPack(app)});
 
 /** Storage that is low only when it is empty. */
-export const addCloset = (app: AppStore, rolls: number) =>
-  addRoom(app, {name: 'Closet', rolls, threshold: 0, isStorage: true});
+export const addCloset = (
+  app: AppStore,
+  rolls: number,
+  fields: Partial<NewRoom> = {},
+) =>
+  addRoom(app, {
+    name: 'Closet',
+    rolls,
+    threshold: 0,
+    isStorage: true,
+    ...fields,
+  });
 
 export const itemsIn = (app: AppStore) => activeItems(app.getState());
 

@@ -33,6 +33,9 @@ export async function fill(label: Name, text: string) {
   await settle();
 }
 
+export const typedIn = (label: string) =>
+  screen.getByLabelText(label).props.value;
+
 /** The header's back button, which is native and so is not drawn in tests. */
 export function goBack() {
   const [{props}] = screen.UNSAFE_root.findAll(node => node.props.navigation);

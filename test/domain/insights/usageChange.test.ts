@@ -1,8 +1,8 @@
 import {FOUR_WEEKS} from '../../../src/domain/insights/periods';
 import {usageChangeOf} from '../../../src/domain/insights/usageChange';
-import {addPlan} from '../../../src/store/planActions';
 import {countRolls} from '../../../src/store/stockActions';
 import {addUsedRoom, daily} from '../../support/history';
+import {addTrip} from '../../support/plans';
 import {homeIn, openHome, passDays} from '../../support/store';
 
 // This period is the 25 days from 14 February. The one before has 28.
@@ -55,7 +55,7 @@ test('coming back from days away does not look like a rise', async () => {
   const app = await openHome();
   addUsedRoom(app, [...daily(1, 14), ...daily(0, 14), ...daily(1, 25)]);
 
-  addPlan(app, {type: 'trip', startDate: '2027-01-31', endDate: '2027-02-13'});
+  addTrip(app, '2027-01-31', '2027-02-13');
 
   expect(changeIn(app)).toBe(0);
 });

@@ -1,10 +1,11 @@
 import {fromDayNumber} from '../../../src/domain/days';
 import {FOUR_WEEKS, TWELVE_MONTHS} from '../../../src/domain/insights/periods';
 import {peakOf, usageTrendOf} from '../../../src/domain/insights/usageTrend';
-import {addPlan} from '../../../src/store/planActions';
 import {addRoom, editRoom} from '../../../src/store/roomActions';
 import {countRolls, logUse, moveRolls} from '../../../src/store/stockActions';
 import {addUsedRoom, daily} from '../../support/history';
+import {addTrip} from '../../support/plans';
+import {addCloset} from '../../support/shopping';
 import {homeIn, openHome, passDays} from '../../support/store';
 import {describeInEachZone} from '../../support/timeZone';
 
@@ -52,12 +53,7 @@ test('an archived room stays in the charts', async () => {
 test('moving rolls out of storage is not usage', async () => {
   const app = await openHome();
   const toRoomId = addUsedRoom(app, daily(1, 30));
-  const fromRoomId = addRoom(app, {
-    name: 'Closet',
-    rolls: 20,
-    threshold: 4,
-    isStorage: true,
-  });
+  const fromRoomId = addCloset(app, 20);
 
   moveRolls(app, {fromRoomId, toRoomId, rolls: 4});
 
@@ -103,11 +99,7 @@ describe('the average', () => {
     const app = await openHome();
     addUsedRoom(app, [...daily(2, 10), 0, 0, 0, 2]);
 
-    addPlan(app, {
-      type: 'trip',
-      startDate: '2027-03-07',
-      endDate: '2027-03-09',
-    });
+    addTrip(app, '2027-03-07', '2027-03-09');
 
     expect(trendIn(app).rollsPerDay).toBe(2);
   });

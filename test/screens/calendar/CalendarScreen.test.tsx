@@ -1,31 +1,19 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {plansOf} from '../../../src/domain/plans';
-import {addPlan} from '../../../src/store/planActions';
-import {addProduct} from '../../../src/store/productActions';
-import {addRoom} from '../../../src/store/roomActions';
 import {fakeLocale} from '../../fakes/locale';
 import {addUsedRoom, daily} from '../../support/history';
+import {addSale} from '../../support/plans';
 import {renderTab} from '../../support/renderTab';
+import {addCloset, addSixPack} from '../../support/shopping';
 import {homeIn} from '../../support/store';
 import {describeInEachZone} from '../../support/timeZone';
 import {settle, tap} from '../../support/user';
-
-const SALE = {
-  type: 'sale',
-  store: 'FreshWay',
-  startDate: '2027-03-15',
-  endDate: '2027-03-16',
-};
 
 const button = name => screen.getByRole('button', {name});
 
 /** Uses a roll a day from packs of twelve, and runs out on 20 March. */
 function addBath(app, room = {}) {
-  const defaultProductId = addProduct(app, {
-    brand: 'Cloudsoft',
-    name: 'Quilted',
-    ply: 3,
-    sheetsPerRoll: 160,
+  const defaultProductId = addSixPack(app, {
     rollsPerPack: 12,
     usualPrice: 9000,
   });
@@ -36,7 +24,7 @@ function addBath(app, room = {}) {
 describeInEachZone('the grid', () => {
   test('a sale on 2027-03-01 shows on 1 March', async () => {
     await renderTab('Calendar', app =>
-      addPlan(app, {...SALE, startDate: '2027-03-01', endDate: '2027-03-01'}),
+      addSale(app, '2027-03-01', '2027-03-01'),
     );
 
     expect(button('Monday, March 1, 2027, Sale')).toHaveTextContent(/^1\D/);
@@ -116,7 +104,10 @@ describe('the suggestion', () => {
 
   test('says what a pack saves in a sale', async () => {
     await renderTab('Calendar', app =>
-      addPlan(app, {...SALE, productId: addBath(app), salePrice: 7500}),
+      addSale(app, '2027-03-15', '2027-03-16', {
+        productId: addBath(app),
+        salePrice: 7500,
+      }),
     );
 
     expect(screen.getByText('Saves $1.50 a pack')).toBeVisible();
@@ -124,7 +115,10 @@ describe('the suggestion', () => {
 
   test('warns of a sale that saves nothing', async () => {
     await renderTab('Calendar', app =>
-      addPlan(app, {...SALE, productId: addBath(app), salePrice: 9500}),
+      addSale(app, '2027-03-15', '2027-03-16', {
+        productId: addBath(app),
+        salePrice: 9500,
+      }),
     );
 
     expect(screen.getByText('No cheaper than usual')).toBeVisible();
@@ -142,7 +136,7 @@ describe('the suggestion', () => {
   test('speaks of the whole home when there is storage', async () => {
     await renderTab('Calendar', app => {
       addBath(app);
-      addRoom(app, {name: 'Closet', rolls: 20, threshold: 4, isStorage: true});
+      addCloset(app, 20);
     });
 
     expect(screen.getByText(/Your home runs out on Fri, Apr 9/)).toBeVisible();

@@ -2,18 +2,13 @@ import {screen} from '@testing-library/react-native';
 import {plansOf} from '../../../src/domain/plans';
 import {addPlan} from '../../../src/store/planActions';
 import {addUsedRoom, daily} from '../../support/history';
+import {addSale} from '../../support/plans';
 import {renderTab} from '../../support/renderTab';
 import {homeIn} from '../../support/store';
 import {fill, settle, tap} from '../../support/user';
 
 const addSaleToday = app =>
-  addPlan(app, {
-    type: 'sale',
-    store: 'FreshWay',
-    startDate: '2027-03-10',
-    endDate: '2027-03-12',
-    salePrice: 8490,
-  });
+  addSale(app, '2027-03-10', '2027-03-12', {salePrice: 8490});
 
 async function openForm(button, seed?) {
   const {app, services} = await renderTab('Calendar', seed);

@@ -24,11 +24,16 @@ test('calls the first household “My home”', async () => {
   expect(screen.getByText('My home')).toBeOnTheScreen();
 });
 
-test('says why it wants notifications, and asks only on “Get started”', async () => {
+test('says why it wants notifications', async () => {
+  await renderApp();
+
+  expect(screen.getByText(/remind you when a room is low/)).toBeOnTheScreen();
+});
+
+test('asks for notifications only on “Get started”', async () => {
   const services = fakeServices();
   const ask = jest.spyOn(services.reminders, 'requestPermission');
   await renderApp({services});
-  expect(screen.getByText(/remind you when a room is low/)).toBeOnTheScreen();
   expect(ask).not.toHaveBeenCalled();
 
   await getStarted();

@@ -1,12 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import type {AppStore} from '../../../src/store/appStore';
 import {addPurchase} from '../../../src/store/purchaseActions';
+import {fillInVelvet} from '../../support/productForm';
+import {renderTab} from '../../support/renderTab';
 import {addLowBath, addSixPack} from '../../support/shopping';
-import {fillInVelvet, openList, typedIn} from '../../support/shoppingScreens';
-import {fill, tap} from '../../support/user';
+import {fill, tap, typedIn} from '../../support/user';
 
-async function openProducts(furnish?: (app: AppStore) => unknown) {
-  await openList(furnish);
+async function openProducts(seed?: (app: AppStore) => unknown) {
+  await renderTab('List', seed);
   await tap('Products');
 }
 

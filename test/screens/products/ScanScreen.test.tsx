@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import type {CameraAccess} from '../../../src/types/services';
+import {renderTab} from '../../support/renderTab';
 import {addLowBath, addSixPack} from '../../support/shopping';
-import {openList, typedIn} from '../../support/shoppingScreens';
-import {fill, goBack, settle, tap} from '../../support/user';
+import {fill, goBack, settle, tap, typedIn} from '../../support/user';
 
 async function openHomeWithBarcode(access: CameraAccess = 'granted') {
-  const {services} = await openList(app => {
+  const {services} = await renderTab('List', app => {
     addLowBath(app);
     addSixPack(app, {barcode: '012345678905'});
   });

@@ -57,11 +57,18 @@ test('the archive says when it is empty', async () => {
   expect(screen.getByText('No archived rooms')).toBeOnTheScreen();
 });
 
-test('an archived room shows its history but takes no logs', async () => {
+test('an archived room shows its history', async () => {
   await openArchive();
 
   await tap('History of Guest bath');
 
   expect(screen.getByText('Started with 6 rolls')).toBeOnTheScreen();
+});
+
+test('an archived room takes no logs', async () => {
+  await openArchive();
+
+  await tap('History of Guest bath');
+
   expect(screen.queryByRole('button', {name: '−1 used'})).not.toBeOnTheScreen();
 });

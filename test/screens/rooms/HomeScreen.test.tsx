@@ -54,7 +54,7 @@ test('a guest house with 50 rooms first draws only a screenful', async () => {
 });
 
 describe('−1', () => {
-  test('is felt', async () => {
+  test('gives one light haptic tap', async () => {
     const {services} = await renderHome([MAIN_BATH]);
 
     await tap(MINUS_ONE);

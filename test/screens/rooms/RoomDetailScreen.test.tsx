@@ -3,6 +3,7 @@ import {FlatList} from 'react-native';
 import {stampChange} from '../../../src/domain/stamp';
 import {saveChanges} from '../../../src/store/commit';
 import {deleteRoom} from '../../../src/store/roomActions';
+import {logUse} from '../../../src/store/stockActions';
 import type {Draft} from '../../../src/types/change';
 import {
   cardOf,
@@ -98,18 +99,28 @@ describe('the history', () => {
     saveChanges(app, homeIn(app), [stampChange(homeIn(app), draft, stamp)]);
   }
 
-  test('lists the newest event first, and says who logged it', async () => {
-    await renderHome([MAIN_BATH], samUsesARoll);
+  test('lists the newest event first', async () => {
+    await renderHome([MAIN_BATH], (app, [bath]) => logUse(app, bath));
 
     await openRoom('Main bath');
 
     const [newest, oldest] = screen.getAllByLabelText(/\d+ left$/);
     expect(newest).toHaveAccessibleName(
-      'Used 1 roll, Today · 12:00 PM · Sam, 7 left',
+      'Used 1 roll, Today · 12:00 PM, 7 left',
     );
     expect(oldest).toHaveAccessibleName(
       'Started with 8 rolls, Today · 12:00 PM, 8 left',
     );
+  });
+
+  test('says who logged an event', async () => {
+    await renderHome([MAIN_BATH], samUsesARoll);
+
+    await openRoom('Main bath');
+
+    expect(
+      screen.getByLabelText('Used 1 roll, Today · 12:00 PM · Sam, 7 left'),
+    ).toBeOnTheScreen();
   });
 
   test('reads older events only when scrolled to them', async () => {

@@ -1,27 +1,15 @@
 import {screen} from '@testing-library/react-native';
-import {commit} from '../../../src/store/commit';
 import {deleteRoom} from '../../../src/store/roomActions';
 import {logRestock} from '../../../src/store/stockActions';
 import {cardOf, MAIN_BATH, openRoomForm, renderHome} from '../../support/rooms';
-import {eventsIn, homeIn, rollsIn, type TestStore} from '../../support/store';
+import {addSixPack} from '../../support/shopping';
+import {eventsIn, homeIn, rollsIn} from '../../support/store';
 import {choose, fill, settle, tap} from '../../support/user';
 
 async function startNewRoom(name: string) {
   await tap('Add room');
   await fill('Room name', name);
   await fill('Rolls now', '20');
-}
-
-function addSoftTouch(app: TestStore) {
-  const product = {
-    id: 'soft',
-    brand: 'Soft',
-    name: 'Touch',
-    ply: 3,
-    sheetsPerRoll: 200,
-    rollsPerPack: 9,
-  };
-  commit(app, homeIn(app).id, {records: [{type: 'product', ...product}]});
 }
 
 describe('adding a room', () => {
@@ -84,13 +72,17 @@ describe('editing a room', () => {
   });
 
   test('sets its default product', async () => {
-    const {app, roomIds} = await renderHome([MAIN_BATH], addSoftTouch);
+    const {app, roomIds} = await renderHome([MAIN_BATH], home =>
+      addSixPack(home),
+    );
     await openRoomForm('Main bath');
 
-    await choose('Soft Touch');
+    await choose('Cloudsoft Quilted');
     await tap('Save');
 
-    expect(homeIn(app).rooms.get(roomIds[0])?.defaultProductId).toBe('soft');
+    const {rooms, products} = homeIn(app);
+    const {defaultProductId} = rooms.get(roomIds[0]);
+    expect(products.get(defaultProductId)?.brand).toBe('Cloudsoft');
   });
 
   test('lifts its capacity when the field is cleared', async () => {

@@ -1,21 +1,20 @@
 import {screen} from '@testing-library/react-native';
-import {addHousehold} from '../../../src/store/householdActions';
 import {renderApp} from '../../support/renderApp';
+import {renderTab} from '../../support/renderTab';
 import {SAMPLE_BACKUP} from '../../support/sampleBackup';
-import {openTab, tap} from '../../support/user';
+import {tap} from '../../support/user';
 
 const RESTORED_ROOM = 'Use one roll in Gäste, "oben"';
 
 async function chooseInSettings(text: string) {
-  const phone = await renderApp({seed: app => addHousehold(app, 'My home')});
+  const phone = await renderTab('Settings');
   phone.services.filePicker.willPick(text);
-  await openTab('Settings');
   await tap(/^Restore a backup/);
   await tap('Choose a file');
   return phone;
 }
 
-test('it says what the file holds before it acts', async () => {
+test('a chosen file is described before anything is restored', async () => {
   const {app} = await chooseInSettings(SAMPLE_BACKUP);
 
   expect(screen.getByText('Saved Monday, March 8, 2027')).toBeVisible();

@@ -1,19 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {addHousehold} from '../../../src/store/householdActions';
 import {shareHousehold} from '../../../src/store/sharingActions';
-import {fakeServices} from '../../fakes/services';
-import {renderApp} from '../../support/renderApp';
+import {renderTab} from '../../support/renderTab';
 import {homeIn} from '../../support/store';
-import {choose, fill, openTab, settle, tap} from '../../support/user';
-
-async function openSettings() {
-  const phone = await renderApp({seed: app => addHousehold(app, 'My home')});
-  await openTab('Settings');
-  return phone;
-}
+import {choose, fill, settle, tap} from '../../support/user';
 
 test('the time picker sets the start of quiet hours', async () => {
-  const {app, services} = await openSettings();
+  const {app, services} = await renderTab('Settings');
 
   await tap(/^Quiet hours start/);
   await settle(() => services.DateTimePicker.pick('2027-03-10T22:30'));
@@ -22,7 +14,7 @@ test('the time picker sets the start of quiet hours', async () => {
 });
 
 test('equal quiet times say that there are no quiet hours', async () => {
-  const {services} = await openSettings();
+  const {services} = await renderTab('Settings');
 
   await tap(/^Quiet hours end/);
   await settle(() => services.DateTimePicker.pick('2027-03-10T21:00'));
@@ -32,7 +24,7 @@ test('equal quiet times say that there are no quiet hours', async () => {
 
 describe('the lead time', () => {
   async function enterLeadDays(typed: string) {
-    await openSettings();
+    await renderTab('Settings');
     await tap(/^Lead time/);
     await fill('Days before paper runs out', typed);
     await tap('Save');
@@ -52,7 +44,7 @@ describe('the lead time', () => {
 });
 
 test('a currency is found by name and chosen', async () => {
-  await openSettings();
+  await renderTab('Settings');
 
   await tap(/^Currency/);
   await fill('Search currencies', 'swiss');
@@ -62,7 +54,7 @@ test('a currency is found by name and chosen', async () => {
 });
 
 test('a chip sets the appearance', async () => {
-  const {app} = await openSettings();
+  const {app} = await renderTab('Settings');
 
   await choose('Dark');
 
@@ -70,7 +62,7 @@ test('a chip sets the appearance', async () => {
 });
 
 test('a backup shows its date', async () => {
-  await openSettings();
+  await renderTab('Settings');
 
   await tap('Back up this home, No backup yet');
 
@@ -79,7 +71,7 @@ test('a backup shows its date', async () => {
 
 describe('an export that is still running', () => {
   async function startSlowExport() {
-    const {services} = await openSettings();
+    const {services} = await renderTab('Settings');
     const shareFiles = jest
       .spyOn(services.shareSheet, 'shareFiles')
       .mockReturnValue(new Promise(() => {}));
@@ -103,7 +95,7 @@ describe('an export that is still running', () => {
 });
 
 test('cancelling "Delete all data" deletes nothing', async () => {
-  const {app} = await openSettings();
+  const {app} = await renderTab('Settings');
 
   await tap('Delete all data');
   await tap('Cancel');
@@ -112,12 +104,10 @@ test('cancelling "Delete all data" deletes nothing', async () => {
 });
 
 test('an owner is warned that deleting stops sharing for everyone', async () => {
-  const {app} = await renderApp({
-    services: fakeServices({loadCloud: () => new Promise(() => {})}),
-    seed: earlier => addHousehold(earlier, 'My home'),
+  const {app} = await renderTab('Settings', undefined, {
+    loadCloud: () => new Promise(() => {}),
   });
   await settle(() => shareHousehold(app, homeIn(app).id, 'Anna'));
-  await openTab('Settings');
 
   await tap('Delete all data');
 
@@ -129,7 +119,7 @@ test('an owner is warned that deleting stops sharing for everyone', async () => 
 });
 
 test('About gives the version', async () => {
-  await openSettings();
+  await renderTab('Settings');
 
   await tap(/^About Spareroll/);
 

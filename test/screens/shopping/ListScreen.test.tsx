@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import type {AppStore} from '../../../src/store/appStore';
+import {renderTab} from '../../support/renderTab';
 import {
   addBathWithProduct,
   addCloset,
@@ -8,7 +9,6 @@ import {
   listedIn,
   purchasesIn,
 } from '../../support/shopping';
-import {openList} from '../../support/shoppingScreens';
 import {choose, fill, tap, wait} from '../../support/user';
 
 function addThreeBaths(app: AppStore) {
@@ -22,12 +22,12 @@ function addThreeBaths(app: AppStore) {
 }
 
 test('an empty list says “All stocked.”', async () => {
-  await openList();
+  await renderTab('List');
   expect(screen.getByText('All stocked.')).toBeOnTheScreen();
 });
 
 test('the tab counts the open items', async () => {
-  await openList(addThreeBaths);
+  await renderTab('List', addThreeBaths);
   expect(screen.getByRole('button', {name: /^List, tab/})).toHaveTextContent(
     /3/,
   );
@@ -35,7 +35,7 @@ test('the tab counts the open items', async () => {
 
 describe('a tick', () => {
   test('books a known product at once, and says what it booked', async () => {
-    await openList(addBathWithProduct);
+    await renderTab('List', addBathWithProduct);
     await tap('Check off Main bath');
     expect(
       screen.getByText('Bought 1 pack of 6 for Main bath · $4.50'),
@@ -43,7 +43,7 @@ describe('a tick', () => {
   });
 
   test('is taken back by Undo', async () => {
-    const {app} = await openList(addBathWithProduct);
+    const {app} = await renderTab('List', addBathWithProduct);
     await tap('Check off Main bath');
     await tap('Undo');
     expect(purchasesIn(app)).toEqual([]);
@@ -51,14 +51,14 @@ describe('a tick', () => {
   });
 
   test('books once when a double tap lands on the row that moves up', async () => {
-    const {app} = await openList(addThreeBaths);
+    const {app} = await renderTab('List', addThreeBaths);
     await tap('Check off Main bath');
     await tap('Check off Kids');
     expect(purchasesIn(app)).toHaveLength(1);
   });
 
   test('is ignored when it is the second half of a double tap on Save', async () => {
-    const {app} = await openList(addThreeBaths);
+    const {app} = await renderTab('List', addThreeBaths);
     await tap(/^Main bath, 4 rolls, Low ·/);
     await wait(1000);
     await tap('Save');
@@ -67,7 +67,7 @@ describe('a tick', () => {
   });
 
   test('books again after a moment', async () => {
-    const {app} = await openList(addThreeBaths);
+    const {app} = await renderTab('List', addThreeBaths);
     await tap('Check off Main bath');
     await wait(1000);
     await tap('Check off Kids');
@@ -77,12 +77,12 @@ describe('a tick', () => {
 
 describe('three rooms that share a product', () => {
   test('are told that one pack covers them', async () => {
-    await openList(addThreeBaths);
+    await renderTab('List', addThreeBaths);
     expect(screen.getByText('1 pack of 30 covers it')).toBeOnTheScreen();
   });
 
   test('are bought for in one tick when there is storage', async () => {
-    await openList(app => {
+    await renderTab('List', app => {
       addThreeBaths(app);
       addCloset(app, 0);
     });
@@ -93,7 +93,7 @@ describe('three rooms that share a product', () => {
   });
 
   test('are asked where the rest goes when there is none', async () => {
-    await openList(addThreeBaths);
+    await renderTab('List', addThreeBaths);
     await tap('Check off all: Cloudsoft Quilted');
     await choose('Guest');
     expect(
@@ -105,7 +105,7 @@ describe('three rooms that share a product', () => {
 });
 
 test('a low bathroom is topped up from storage in one tap', async () => {
-  await openList(app => {
+  await renderTab('List', app => {
     addLowBath(app);
     addCloset(app, 20);
   });
@@ -121,7 +121,7 @@ test.each([
 ])(
   'capacity 8, 3 rolls and packs of %i reads “%s”',
   async (rollsPerPack, text) => {
-    await openList(app =>
+    await renderTab('List', app =>
       addLowBath(app, {
         rolls: 3,
         capacity: 8,
@@ -133,7 +133,7 @@ test.each([
 );
 
 test('an item can be added by hand', async () => {
-  await openList();
+  await renderTab('List');
   await tap('Add item');
   await fill('Rolls', '4');
   await fill('Name', 'For the camper');
@@ -146,7 +146,7 @@ test('an item can be added by hand', async () => {
 });
 
 test('a removed item comes back with Undo', async () => {
-  const {app} = await openList(addLowBath);
+  const {app} = await renderTab('List', addLowBath);
   await tap('Remove Main bath');
   expect(listedIn(app)).toEqual([]);
   await tap('Undo');
@@ -154,13 +154,13 @@ test('a removed item comes back with Undo', async () => {
 });
 
 test('the list is shared as plain text', async () => {
-  const {services} = await openList(app => {
+  const {services} = await renderTab('List', app => {
     addBathWithProduct(app);
     addLowBath(app, {name: 'Guest', rolls: 3});
   });
   await tap('Share list');
   expect(services.shareSheet.texts[0].split('\n')).toEqual([
-    'Toilet paper for Maple Street',
+    'Toilet paper for My home',
     '',
     'Cloudsoft Quilted: 1 pack of 6',
     '- Main bath: 6 rolls',
@@ -171,6 +171,6 @@ test('the list is shared as plain text', async () => {
 });
 
 test('a private household has nobody to claim an item from', async () => {
-  await openList(addLowBath);
+  await renderTab('List', addLowBath);
   expect(screen.queryByText("I'm buying this")).toBeNull();
 });

@@ -2,8 +2,8 @@ import {screen} from '@testing-library/react-native';
 import type {AppStore} from '../../../src/store/appStore';
 import {editHousehold} from '../../../src/store/householdActions';
 import {addPurchase} from '../../../src/store/purchaseActions';
+import {renderTab} from '../../support/renderTab';
 import {addLowBath, addSixPack, purchasesIn} from '../../support/shopping';
-import {openList} from '../../support/shoppingScreens';
 import {homeIn} from '../../support/store';
 import {fill, settle, tap} from '../../support/user';
 
@@ -18,8 +18,8 @@ function buyTwoSixPacks(app: AppStore, pricePaid = 9000) {
   });
 }
 
-async function openPurchases(furnish?: (app: AppStore) => unknown) {
-  const started = await openList(furnish);
+async function openPurchases(seed?: (app: AppStore) => unknown) {
+  const started = await renderTab('List', seed);
   await tap('Purchases');
   return started;
 }

@@ -2,6 +2,8 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import type {AppStore} from '../../../src/store/appStore';
 import {addHousehold} from '../../../src/store/householdActions';
 import {addPurchase} from '../../../src/store/purchaseActions';
+import {fillInVelvet} from '../../support/productForm';
+import {renderTab} from '../../support/renderTab';
 import {
   addBathWithProduct,
   addLowBath,
@@ -9,8 +11,7 @@ import {
   purchasesIn,
   tickFirstBasket,
 } from '../../support/shopping';
-import {fillInVelvet, openList, typedIn} from '../../support/shoppingScreens';
-import {fill, settle, tap} from '../../support/user';
+import {fill, settle, tap, typedIn} from '../../support/user';
 
 /** The earlier purchase, 12 rolls for 6.00, is too old to add rolls. */
 function addBathWithHistory(app: AppStore) {
@@ -24,8 +25,8 @@ function addBathWithHistory(app: AppStore) {
   });
 }
 
-async function openSheet(furnish: (app: AppStore) => unknown) {
-  const started = await openList(furnish);
+async function openSheet(seed: (app: AppStore) => unknown) {
+  const started = await renderTab('List', seed);
   await tap(/^Main bath, \d+ rolls, Low ·/);
   return started;
 }

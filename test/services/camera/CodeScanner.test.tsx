@@ -30,8 +30,6 @@ function showScanner(device) {
   return onCode;
 }
 
-beforeEach(() => jest.clearAllMocks());
-
 test('shows no camera until one is found', () => {
   showScanner(undefined);
 

@@ -7,6 +7,7 @@ import {
   moveRolls,
 } from '../../../src/store/stockActions';
 import {launchHome, pendingIn, returnAt} from '../../support/runningStore';
+import {addCloset} from '../../support/shopping';
 import {logDaily} from '../../support/store';
 
 /** At noon on 10 March, after ten days of one roll a day. */
@@ -17,7 +18,7 @@ async function bathWith(rolls: number) {
   return {app, bath};
 }
 
-test('it comes at 08:00, the lead days before the run-out date', async () => {
+test('the reminder comes at 08:00, the lead days before the run-out date', async () => {
   const {app} = await bathWith(10);
 
   expect(await pendingIn(app)).toEqual([
@@ -29,7 +30,7 @@ test('it comes at 08:00, the lead days before the run-out date', async () => {
   ]);
 });
 
-test('more lead days bring it forward', async () => {
+test('more lead days bring the reminder forward', async () => {
   const {app} = await bathWith(10);
 
   changeSettings(app, {leadDays: 7});
@@ -37,7 +38,7 @@ test('more lead days bring it forward', async () => {
   expect(await pendingIn(app)).toMatchObject([{at: '2027-03-13 08:00'}]);
 });
 
-test('it waits for the end of quiet hours when 08:00 is quiet', async () => {
+test('the reminder waits for the end of quiet hours when 08:00 is quiet', async () => {
   const {app} = await bathWith(10);
 
   changeSettings(app, {quietEnd: '09:30'});
@@ -45,7 +46,7 @@ test('it waits for the end of quiet hours when 08:00 is quiet', async () => {
   expect(await pendingIn(app)).toMatchObject([{at: '2027-03-17 09:30'}]);
 });
 
-test('it comes the next morning when its own has passed', async () => {
+test('the reminder comes the next morning when its own has passed', async () => {
   const {app} = await bathWith(2);
 
   expect(await pendingIn(app)).toMatchObject([
@@ -53,7 +54,7 @@ test('it comes the next morning when its own has passed', async () => {
   ]);
 });
 
-test('it makes one reminder with a low one on the same day', async () => {
+test('running out and turning low on one day make one reminder', async () => {
   const {app, bath} = await bathWith(4);
   await returnAt(app, '2027-03-10T22:00');
 
@@ -68,7 +69,7 @@ test('it makes one reminder with a low one on the same day', async () => {
   ]);
 });
 
-describe('once it has shown', () => {
+describe('once the reminder has shown', () => {
   async function remindedBath() {
     const {app, bath} = await bathWith(4);
     await returnAt(app, '2027-03-11T12:00');
@@ -102,12 +103,7 @@ describe('once it has shown', () => {
 describe('with storage', () => {
   async function bathAndCloset(inBath: number, inCloset: number) {
     const {app, bath} = await bathWith(inBath);
-    const closet = addRoom(app, {
-      name: 'Closet',
-      rolls: inCloset,
-      threshold: 0,
-      isStorage: true,
-    });
+    const closet = addCloset(app, inCloset);
     return {app, bath, closet};
   }
 

@@ -1,8 +1,8 @@
-import {planReminders} from '../../src/domain/reminders/plan';
-import {addRoom} from '../../src/store/roomActions';
-import {logUse} from '../../src/store/stockActions';
-import {EMPTY_PLAN} from '../../src/types/reminders';
-import {homeIn, openHome} from '../support/store';
+import {planReminders} from '../../../src/domain/reminders/plan';
+import {addRoom} from '../../../src/store/roomActions';
+import {logUse} from '../../../src/store/stockActions';
+import {EMPTY_PLAN} from '../../../src/types/reminders';
+import {homeIn, openHome} from '../../support/store';
 
 test('a large guest house gets its earliest 50 reminders', async () => {
   const app = await openHome();

@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {AppText} from '../../src/components/AppText';
-import {Scanner} from '../../src/components/scanner/Scanner';
-import type {FakeCamera} from '../fakes/camera';
-import {fakeServices} from '../fakes/services';
-import {renderScreen} from '../support/renderScreen';
-import {settle, tap} from '../support/user';
+import {AppText} from '../../../src/components/AppText';
+import {Scanner} from '../../../src/components/scanner/Scanner';
+import type {FakeCamera} from '../../fakes/camera';
+import {fakeServices} from '../../fakes/services';
+import {renderScreen} from '../../support/renderScreen';
+import {settle, tap} from '../../support/user';
 
 async function openScanner(cameraTraits: Partial<FakeCamera> = {}) {
   const services = fakeServices();
@@ -49,6 +49,12 @@ test('the torch can be turned on', async () => {
 test('a camera with no torch has no button for it', async () => {
   await openScanner({isTorchFitted: false});
   expect(screen.queryByRole('button', {name: 'Turn torch on'})).toBeNull();
+});
+
+test('a refused camera links to the phone’s settings', async () => {
+  const {system} = await openScanner({access: 'refused'});
+  await tap('Open settings');
+  expect(system.timesSettingsOpened).toBe(1);
 });
 
 test('the camera starts once it has been allowed in the phone’s settings', async () => {

@@ -1,6 +1,7 @@
 import {addRoom, editRoom} from '../../src/store/roomActions';
 import {activeOutlook} from '../../src/store/selectors';
 import {countRolls, logRestock, logUse} from '../../src/store/stockActions';
+import {addCloset} from '../support/shopping';
 import {logDaily, openHome, outlookIn, passDays} from '../support/store';
 
 /** Counted 19 on 10 March and 12 on 24 March, with no tap in between. */
@@ -146,12 +147,7 @@ test('silent days after a count do not raise the confidence', async () => {
 describe('with 20 more rolls in storage', () => {
   async function withCloset() {
     const {app} = await countedTwice();
-    const closet = addRoom(app, {
-      name: 'Closet',
-      rolls: 20,
-      threshold: 4,
-      isStorage: true,
-    });
+    const closet = addCloset(app, 20);
     return {app, closet, home: () => activeOutlook(app.getState())};
   }
 

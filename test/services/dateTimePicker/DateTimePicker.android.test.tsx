@@ -20,8 +20,6 @@ function picker(props = {}) {
   );
 }
 
-beforeEach(() => jest.clearAllMocks());
-
 test('a redraw of the form does not reopen the dialog', () => {
   render(picker());
 

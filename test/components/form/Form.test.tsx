@@ -2,14 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {useEffect, useState} from 'react';
 import {z} from 'zod';
-import {Button} from '../../src/components/Button';
-import {Form} from '../../src/components/form/Form';
-import {SubmitButton} from '../../src/components/form/SubmitButton';
-import {TextField} from '../../src/components/form/TextField';
-import {RuleError} from '../../src/domain/ruleError';
-import {renderScreen} from '../support/renderScreen';
-import {announcements} from '../support/screenReader';
-import {fill, goBack, settle, tap} from '../support/user';
+import {Button} from '../../../src/components/Button';
+import {Form} from '../../../src/components/form/Form';
+import {SubmitButton} from '../../../src/components/form/SubmitButton';
+import {TextField} from '../../../src/components/form/TextField';
+import {RuleError} from '../../../src/domain/ruleError';
+import {renderScreen} from '../../support/renderScreen';
+import {announcements} from '../../support/screenReader';
+import {fill, goBack, settle, tap} from '../../support/user';
 
 const schema = z.object({
   packs: z.string().regex(/^\d+$/, 'Enter a number.').transform(Number),

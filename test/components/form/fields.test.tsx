@@ -1,11 +1,11 @@
 import {z} from 'zod';
-import {ChoiceField} from '../../src/components/form/ChoiceField';
-import {DateField} from '../../src/components/form/DateField';
-import {Form} from '../../src/components/form/Form';
-import {SubmitButton} from '../../src/components/form/SubmitButton';
-import {renderScreen} from '../support/renderScreen';
-import {describeInEachZone} from '../support/timeZone';
-import {choose, settle, tap} from '../support/user';
+import {ChoiceField} from '../../../src/components/form/ChoiceField';
+import {DateField} from '../../../src/components/form/DateField';
+import {Form} from '../../../src/components/form/Form';
+import {SubmitButton} from '../../../src/components/form/SubmitButton';
+import {renderScreen} from '../../support/renderScreen';
+import {describeInEachZone} from '../../support/timeZone';
+import {choose, settle, tap} from '../../support/user';
 
 async function renderField(field, value) {
   const onSubmit = jest.fn();
