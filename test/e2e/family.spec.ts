@@ -71,11 +71,14 @@ test('a family with an empty closet buys one pack for all its rooms', async ({
   await addRoom(phone, 'Storage', 'Closet', 0);
 
   await openTab(phone, 'List');
+  // The toast cannot run out while the clock is paused.
+  await phone.clock.pauseAt('2027-03-10T13:00Z');
   await tap(phone, 'Check off all: Everyday');
 
   await expect(
     phone.getByText('Bought 1 pack of 30 for 3 rooms · $18.99'),
   ).toBeVisible();
+  await phone.clock.resume();
   await restart(phone);
   await expectOnHome(phone, {'Main bath': 8, Kids: 8, Closet: 18});
 });
