@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {addHousehold} from '../../src/store/householdActions';
-import {renderApp} from '../support/renderApp';
-import {choose, fill, tap} from '../support/user';
+import {addHousehold} from '../../../src/store/householdActions';
+import {renderApp} from '../../support/renderApp';
+import {choose, fill, tap} from '../../support/user';
 
 const strip = () => screen.getByRole('button', {name: /switch home$/});
 

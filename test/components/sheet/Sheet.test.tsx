@@ -11,12 +11,12 @@ import {
   TextInput,
 } from 'react-native';
 import {z} from 'zod';
-import {Button} from '../../src/components/Button';
-import {Form} from '../../src/components/form/Form';
-import {TextField} from '../../src/components/form/TextField';
-import {Sheet} from '../../src/components/sheet/Sheet';
-import {renderScreen} from '../support/renderScreen';
-import {fill, goBack, settle, tap} from '../support/user';
+import {Button} from '../../../src/components/Button';
+import {Form} from '../../../src/components/form/Form';
+import {TextField} from '../../../src/components/form/TextField';
+import {Sheet} from '../../../src/components/sheet/Sheet';
+import {renderScreen} from '../../support/renderScreen';
+import {fill, goBack, settle, tap} from '../../support/user';
 
 function ScreenWithSheet() {
   const navigation = useNavigation();
