@@ -32,6 +32,8 @@ export function dateFormatsFor(locale: DeviceLocale): DateFormats {
         ...options,
         // A formatter keeps the zone that it was made in, so all of them use UTC.
         timeZone: 'UTC',
+        // The grid and the monthly totals are Gregorian, also in Iran and Thailand.
+        calendar: 'gregory',
       }),
   );
 

@@ -27,6 +27,13 @@ test('rolls are singular when they round to one', () => {
   expect([0.98, 1.5].map(american.rolls)).toEqual(['1 roll', '1.5 rolls']);
 });
 
+test.each([
+  ['th-TH', 'มกราคม 2027'],
+  ['fa-IR', 'ژانویهٔ ۲۰۲۷'],
+])('a month is the Gregorian one in %s', (tag, january) => {
+  expect(formatFor(fakeLocale({tag})).month('2027-01-17')).toBe(january);
+});
+
 test('a range of one day names it once', () => {
   expect(american.dayRange('2027-03-01', '2027-03-01')).toBe('Mar 1');
 });
