@@ -70,7 +70,7 @@ export function useFormat(): Format {
   return formatFor(useServices().locale);
 }
 
-type RunAction = (action: (app: AppStore) => unknown) => Promise<void>;
+export type RunAction = (action: (app: AppStore) => unknown) => Promise<void>;
 
 /** Runs an action. If it is refused or fails, a toast says why. */
 export function useAction(): RunAction {

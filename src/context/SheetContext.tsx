@@ -9,6 +9,7 @@ import {
   type SetStateAction,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
+import {TapShield} from '../components/sheet/TapShield';
 import {useRequiredContext} from './useRequiredContext';
 
 /** What a sheet offers its content. Null outside a sheet. */
@@ -39,6 +40,7 @@ export function SheetProvider({children}: Props): ReactNode {
             {children}
           </IsSheetOpenContext>
         </View>
+        <TapShield isSheetOpen={isSheetOpen} />
       </PortalProvider>
     </SheetCountContext>
   );

@@ -1,5 +1,13 @@
 import type {Locator} from '@playwright/test';
-import {button, expect, loadSample, openTab, tap, test} from './support/phone';
+import {
+  button,
+  expect,
+  fill,
+  loadSample,
+  openTab,
+  tap,
+  test,
+} from './support/phone';
 
 /** Drags across the middle of something, from its right side to its left. */
 async function slideLeft(target: Locator, distance: number) {
@@ -46,4 +54,25 @@ test('a tap beside an open sheet closes it', async ({phone}) => {
     await phone.mouse.click(5, 150);
     await expect(sheet).toBeHidden({timeout: 500});
   }).toPass();
+});
+
+test('a double tap on a sheet’s button does not reach the tab under it', async ({
+  phone,
+}) => {
+  await loadSample(phone);
+  await tap(phone, 'Move rolls');
+  await fill(phone, 'Rolls to move', '1');
+  await button(phone, 'Move').hover();
+  // Stopped, so that the taps are a double tap on a slow machine too.
+  await phone.clock.install();
+  await phone.clock.pauseAt(Date.now() + 60_000);
+
+  await tap(phone, 'Move');
+  await expect(phone.getByRole('dialog')).toBeHidden();
+  await phone.mouse.down();
+  await phone.mouse.up();
+
+  await expect(phone.getByRole('tab', {selected: true})).toHaveAccessibleName(
+    'Home',
+  );
 });

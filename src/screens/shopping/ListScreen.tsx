@@ -15,7 +15,6 @@ import {BasketCard} from './list/BasketCard';
 import {MovesCard} from './list/MovesCard';
 import {ShareListButton} from './list/ShareListButton';
 import {useItemActions} from './list/useItemActions';
-import {useTapGuard} from './list/useTapGuard';
 import {NewPurchaseForm} from './purchases/NewPurchaseForm';
 
 export function ListScreen({navigation, route}: TabProps<'List'>): ReactNode {
@@ -25,16 +24,12 @@ export function ListScreen({navigation, route}: TabProps<'List'>): ReactNode {
   // Kept as it was when tapped: if someone else checks it off meanwhile, both
   // packs were still bought.
   const [checkingOff, setCheckingOff] = useState<Basket>();
-  const guard = useTapGuard();
-  const actions = useItemActions(guard, basket => {
+  const actions = useItemActions(basket => {
     navigation.setParams({scanned: undefined});
     setCheckingOff(basket);
   });
 
-  function finishCheckOff(): void {
-    guard.rest();
-    setCheckingOff(undefined);
-  }
+  const closeCheckOff = (): void => setCheckingOff(undefined);
 
   return (
     <>
@@ -72,13 +67,11 @@ export function ListScreen({navigation, route}: TabProps<'List'>): ReactNode {
       <AddButton label="Add item" onPress={() => setIsAdding(true)} />
       {isAdding && <AddItemSheet onClose={() => setIsAdding(false)} />}
       {checkingOff && (
-        <Sheet
-          title="What did you buy?"
-          onClose={() => setCheckingOff(undefined)}>
+        <Sheet title="What did you buy?" onClose={closeCheckOff}>
           <NewPurchaseForm
             basket={checkingOff}
             scanned={route.params?.scanned}
-            onSaved={finishCheckOff}
+            onSaved={closeCheckOff}
           />
         </Sheet>
       )}

@@ -57,15 +57,6 @@ describe('a tick', () => {
     expect(purchasesIn(app)).toHaveLength(1);
   });
 
-  test('is ignored when it is the second half of a double tap on Save', async () => {
-    const {app} = await renderTab('List', addThreeBaths);
-    await tap(/^Main bath, 4 rolls, Low ·/);
-    await wait(1000);
-    await tap('Save');
-    await tap('Check off Kids');
-    expect(purchasesIn(app)).toHaveLength(1);
-  });
-
   test('books again after a moment', async () => {
     const {app} = await renderTab('List', addThreeBaths);
     await tap('Check off Main bath');

@@ -7,7 +7,7 @@ import {activeOutlook} from '../../../store/selectors';
 import type {Move} from '../../../store/stockActions';
 import {moveWithFeedback} from '../../rooms/logWithFeedback';
 import {buyWithFeedback} from '../purchases/buyWithFeedback';
-import type {TapGuard} from './useTapGuard';
+import {useSingleTapAction} from './useSingleTapAction';
 
 export type ItemActions = {
   /** Books the purchase if all of it is known, and otherwise asks for the rest. */
@@ -18,9 +18,9 @@ export type ItemActions = {
 };
 
 export function useItemActions(
-  {run}: TapGuard,
   openSheet: (basket: Basket) => void,
 ): ItemActions {
+  const run = useSingleTapAction();
   const {getState} = useApp();
   const basketFor = (items: ListItem[]): Basket =>
     basketOf(items, activeOutlook(getState()));
