@@ -14,8 +14,6 @@ type Props = {
   icon?: IconName;
   iconColor?: ColorName;
   valueColor?: ColorName;
-  /** For screen readers. By default: title, subtitle and value. */
-  label?: string;
   isDestructive?: boolean;
   onPress?(): void;
   /** A badge, or a control with its own tap, in place of the chevron. */
@@ -29,13 +27,13 @@ export function ListRow({
   icon,
   iconColor = 'primaryText',
   valueColor,
-  label = [title, subtitle, value].filter(Boolean).join(', '),
   isDestructive,
   onPress,
   accessory,
 }: Props): ReactNode {
-  // The value drops to its own line rather than take more than this leaves it.
+  // The titles keep this percentage of the row. A value that needs more wraps.
   const titleShare = Math.min(50 * useWindowDimensions().fontScale, 100);
+  const label = [title, subtitle, value].filter(Boolean).join(', ');
   const hasChevron = onPress && !accessory && !isDestructive;
   const content = (
     <>

@@ -6,7 +6,7 @@ import type {ButtonProps} from './Button';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
-type Props = Omit<ButtonProps, 'variant' | 'isBusy'>;
+type Props = Omit<ButtonProps, 'variant' | 'isBusy' | 'disabled'>;
 
 /** A light button for a side action, as wide as its title. */
 export function PillButton({
@@ -14,7 +14,6 @@ export function PillButton({
   onPress,
   icon,
   label = title,
-  disabled,
   style,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -22,7 +21,7 @@ export function PillButton({
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      disabled={disabled}
+
       style={[styles.pill, style]}>
       {icon && <Icon name={icon} color="primaryText" size={20} />}
       <AppText variant="label" color="primaryText" style={styles.title}>

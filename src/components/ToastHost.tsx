@@ -51,7 +51,7 @@ function ToastBar({
         <Touchable
           aria-label="Undo"
           onPress={undo}
-          // Or the toast takes the touch for a swipe once a thumb moves by 2 pt.
+          // Keeps the toast from taking a thumb that moves by 2 pt for a swipe.
           cancelable={false}
           style={styles.undo}>
           <AppText variant="heading" color="toastAction">

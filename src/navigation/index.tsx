@@ -47,6 +47,10 @@ function blueHeader(colors: Palette): NativeStackNavigationOptions {
   };
 }
 
+function addOrEdit(noun: string, id?: string): NativeStackNavigationOptions {
+  return {title: `${id ? 'Edit' : 'Add'} ${noun}`};
+}
+
 export function AppNavigator(): ReactNode {
   const colors = useColors();
   const status = useAppState(state => state.status);
@@ -66,9 +70,7 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen
             name="RoomForm"
             component={RoomFormScreen}
-            options={({route}) => ({
-              title: route.params?.roomId ? 'Edit room' : 'Add room',
-            })}
+            options={({route}) => addOrEdit('room', route.params?.roomId)}
           />
           <Stack.Screen
             name="ArchivedRooms"
@@ -89,27 +91,21 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen
             name="ProductForm"
             component={ProductFormScreen}
-            options={({route}) => ({
-              title: route.params?.productId ? 'Edit product' : 'Add product',
-            })}
+            options={({route}) => addOrEdit('product', route.params?.productId)}
           />
           <Stack.Screen name="Scan" component={ScanScreen} />
           <Stack.Screen name="Purchases" component={PurchasesScreen} />
           <Stack.Screen
             name="PurchaseForm"
             component={PurchaseFormScreen}
-            options={({route}) => ({
-              title: route.params?.purchaseId
-                ? 'Edit purchase'
-                : 'Add purchase',
-            })}
+            options={({route}) =>
+              addOrEdit('purchase', route.params?.purchaseId)
+            }
           />
           <Stack.Screen
             name="HouseholdForm"
             component={HouseholdFormScreen}
-            options={({route}) => ({
-              title: route.params.householdId ? 'Edit home' : 'Add home',
-            })}
+            options={({route}) => addOrEdit('home', route.params.householdId)}
           />
           <Stack.Screen name="Household" component={HouseholdScreen} />
           <Stack.Screen name="Invite" component={InviteScreen} />
@@ -118,23 +114,17 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen
             name="SaleForm"
             component={SaleFormScreen}
-            options={({route}) => ({
-              title: route.params.id ? 'Edit sale' : 'Add sale',
-            })}
+            options={({route}) => addOrEdit('sale', route.params.id)}
           />
           <Stack.Screen
             name="StockupForm"
             component={StockupFormScreen}
-            options={({route}) => ({
-              title: route.params.id ? 'Edit stock-up' : 'Add stock-up',
-            })}
+            options={({route}) => addOrEdit('stock-up', route.params.id)}
           />
           <Stack.Screen
             name="TripForm"
             component={TripFormScreen}
-            options={({route}) => ({
-              title: route.params.id ? 'Edit days away' : 'Add days away',
-            })}
+            options={({route}) => addOrEdit('days away', route.params.id)}
           />
         </>
       ) : (

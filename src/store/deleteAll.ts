@@ -7,7 +7,7 @@ import {isPendingLeaveKey, leaveAllHouseholds} from './sharingActions';
 /** Works offline. The next start finishes what a kill or a failure cuts short. */
 export async function deleteAllData(app: AppStore): Promise<void> {
   await app.writes.save({[DELETING_ALL_KEY]: JSON.stringify(true)});
-  // No screen may add anything until the intent is gone again.
+  // Closes the screens, so that nothing is added while the rest is deleted.
   app.setState({status: 'loading'});
   app.setState(await finishDeletingAll(app));
 }

@@ -9,7 +9,10 @@ export function rollsText(rolls: number): string {
 
 /** "today", "tomorrow", "in 10 days". */
 export function inDaysText(days: number): string {
-  return ['today', 'tomorrow'][days] ?? `in ${days} days`;
+  if (days === 0) {
+    return 'today';
+  }
+  return days === 1 ? 'tomorrow' : `in ${days} days`;
 }
 
 /** Joins the facts that are known. */

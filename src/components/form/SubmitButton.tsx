@@ -1,20 +1,10 @@
 import {useFormikContext} from 'formik';
 import type {ReactNode} from 'react';
-import {Button, type ButtonProps} from '../Button';
+import {Button} from '../Button';
 
-type Props = Partial<Omit<ButtonProps, 'onPress' | 'isBusy'>>;
+type Props = {title?: string};
 
-export function SubmitButton({
-  title = 'Save',
-  ...buttonProps
-}: Props): ReactNode {
+export function SubmitButton({title = 'Save'}: Props): ReactNode {
   const {submitForm, isSubmitting} = useFormikContext();
-  return (
-    <Button
-      {...buttonProps}
-      title={title}
-      isBusy={isSubmitting}
-      onPress={submitForm}
-    />
-  );
+  return <Button title={title} isBusy={isSubmitting} onPress={submitForm} />;
 }

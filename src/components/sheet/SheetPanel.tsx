@@ -52,7 +52,7 @@ export function SheetPanel({
         appearsOnIndex={OPEN}
         disappearsOnIndex={CLOSED}
         pressBehavior={OPEN}
-        // Or the second half of a double tap closes what the first opened.
+        // Not while it slides in, so that a double tap does not close it again.
         onPress={hasOpened ? onAskToClose : undefined}
       />
     ),

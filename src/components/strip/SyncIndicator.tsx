@@ -31,7 +31,7 @@ export function SyncIndicator(): ReactNode {
   const label = `${SYNC_STATE_TEXT[state]}, open Household`;
   const open = (): void => navigation.navigate('Household');
 
-  // Every tap passes through both of these, and must not move the page.
+  // Each log goes from syncing to synced, which must not move the page.
   if (state === 'synced' || state === 'syncing') {
     return (
       <IconButton icon={icon} color={color} label={label} onPress={open} />

@@ -88,6 +88,7 @@ function digitsIn(text: string): string {
 
 /** Number pads in East Asia and the Middle East type their own digits. */
 export function withPlainDigits(typed: string): string {
+  // The Arabic and the Persian digits each start at a multiple of 16.
   return tidyText(typed.normalize('NFKC'))
     .replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16))
     .replace('٫', '.');

@@ -6,7 +6,7 @@ import {afterQuietHours, morningOf, type QuietHours} from './quietHours';
 import type {WatchedStock} from './stock';
 
 /** Outlasts the Undo toast, so that a tap taken back reminds nobody. */
-const UNDO_GRACE = 10_000;
+const UNDO_GRACE_MS = 10_000;
 
 export type ReminderSettings = QuietHours & Pick<Settings, 'leadDays'>;
 
@@ -26,7 +26,7 @@ export function noticesFor(
   now: number,
 ): Notice[] {
   const allowed = (wanted: number): number =>
-    firstAllowed(Math.max(wanted, now + UNDO_GRACE), told, settings);
+    firstAllowed(Math.max(wanted, now + UNDO_GRACE_MS), told, settings);
   const notices: Notice[] = [];
 
   const lowAt = told?.saysLow ? undefined : whenLow(room, settings, now);

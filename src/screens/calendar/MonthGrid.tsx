@@ -16,7 +16,7 @@ import {MarkLegend} from './MarkLegend';
 import {MonthHeader} from './MonthHeader';
 
 const NARROWEST_CARD = 7 * sizes.touchTarget + 2;
-const SWIPE = 24;
+const SWIPE_DISTANCE = 24;
 // The library reads its theme only once, so it holds nothing that dark mode changes.
 const GRID_THEME = {calendarBackground: 'transparent', weekVerticalMargin: 1};
 
@@ -45,10 +45,10 @@ export function MonthGrid({
     onTurnTo(dayInOtherMonth(chosen, months, today));
   const swipe = usePanGesture({
     disableReanimated: true,
-    activeOffsetX: [-SWIPE, SWIPE],
-    failOffsetY: [-SWIPE / 2, SWIPE / 2],
+    activeOffsetX: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
+    failOffsetY: [-SWIPE_DISTANCE / 2, SWIPE_DISTANCE / 2],
     onDeactivate: ({canceled, translationX}) => {
-      if (!canceled && Math.abs(translationX) > SWIPE) {
+      if (!canceled && Math.abs(translationX) > SWIPE_DISTANCE) {
         turn(-Math.sign(translationX));
       }
     },

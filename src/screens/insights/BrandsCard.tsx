@@ -25,9 +25,10 @@ export function BrandsCard({brands}: Props): ReactNode {
   const currency = useCurrency();
   const [measure, setMeasure] = useState<Measure>('perRoll');
   const prices = brands
-    .flatMap(({brand, [measure]: price}) =>
-      price === undefined ? [] : [{brand, price}],
-    )
+    .flatMap(totals => {
+      const price = totals[measure];
+      return price === undefined ? [] : [{brand: totals.brand, price}];
+    })
     .sort((a, b) => a.price - b.price);
   const bars = prices.slice(0, MOST_BARS);
 

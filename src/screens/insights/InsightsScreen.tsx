@@ -27,7 +27,7 @@ export function InsightsScreen(): ReactNode {
   const chartsKey = periodText(period);
 
   function changePeriod(next: Period): void {
-    // Or a period with no spending would switch the tab.
+    // Pinned, so that a period with no spending does not switch the tab.
     setPickedTab(tab);
     setPeriod(next);
   }

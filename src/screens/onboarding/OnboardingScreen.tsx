@@ -11,10 +11,10 @@ import {useApp} from '../../context/AppContext';
 import {BLANK_ROOM, firstRoomFormSchema} from '../../domain/forms/roomForms';
 import type {ScreenProps} from '../../navigation/types';
 import {addHousehold} from '../../store/householdActions';
-import {RoomBasicsFields} from '../rooms/RoomBasicsFields';
+import {RoomBasicsFields} from '../rooms/form/RoomBasicsFields';
 import {Welcome} from './Welcome';
 
-/** Says why notifications help. The store asks for them once there is a household. */
+/** It only announces the notification prompt: the store asks, once there is a household. */
 export function OnboardingScreen({
   navigation,
 }: ScreenProps<'Onboarding'>): ReactNode {

@@ -1,4 +1,4 @@
-import {useMemo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {CloseScreen} from '../../components/CloseScreen';
 import {DeleteButton} from '../../components/DeleteButton';
 import {Form} from '../../components/form/Form';
@@ -28,10 +28,7 @@ export function ProductFormScreen({
   const app = useApp();
   const currency = useCurrency();
   const product = useHousehold(({products}) => findById(products, productId));
-  const schema = useMemo(
-    () => productFormSchema(currency, product?.usualPrice),
-    [currency, product?.usualPrice],
-  );
+  const schema = productFormSchema(currency, product?.usualPrice);
 
   function save(fields: NewProduct): void {
     if (productId) {

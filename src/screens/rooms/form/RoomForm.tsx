@@ -13,7 +13,7 @@ import {
 import {addRoom, editRoom, type NewRoom} from '../../../store/roomActions';
 import {activeHousehold} from '../../../store/selectors';
 import type {Room} from '../../../types/records';
-import {RoomBasicsFields} from '../RoomBasicsFields';
+import {RoomBasicsFields} from './RoomBasicsFields';
 
 const KINDS = [
   {value: false, label: 'Bathroom'},

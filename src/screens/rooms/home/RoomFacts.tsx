@@ -18,7 +18,7 @@ import {
 } from '../stockText';
 
 /** With less than this at normal text size, the card's button moves underneath. */
-const NARROWEST = 160;
+const NARROWEST_FACTS = 160;
 
 type Props = {outlook: RoomOutlook};
 
@@ -52,7 +52,7 @@ export function RoomFacts({outlook}: Props): ReactNode {
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={open}
       onLongPress={open}
-      style={[styles.facts, {flexBasis: NARROWEST * fontScale}]}>
+      style={[styles.facts, {flexBasis: NARROWEST_FACTS * fontScale}]}>
       <Row style={styles.line}>
         <AppText variant="heading" style={styles.text}>
           {room.name}

@@ -1,4 +1,4 @@
-import {useMemo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {DeleteButton} from '../../../components/DeleteButton';
 import {DateField} from '../../../components/form/DateField';
 import {Form} from '../../../components/form/Form';
@@ -28,10 +28,7 @@ export function EditPurchaseForm({purchase, onSaved}: Props): ReactNode {
   const currency = useCurrency();
   const today = useToday();
   const contents = useHousehold(household => contentsText(household, purchase));
-  const schema = useMemo(
-    () => receiptFormSchema(currency, purchase.pricePaid),
-    [currency, purchase.pricePaid],
-  );
+  const schema = receiptFormSchema(currency, purchase.pricePaid);
   const initialValues = {
     pricePaid: priceAsTyped(purchase.pricePaid, currency),
     store: purchase.store ?? '',

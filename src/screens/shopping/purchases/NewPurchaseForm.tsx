@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {Banner} from '../../../components/Banner';
 import {DateField} from '../../../components/form/DateField';
 import {Form} from '../../../components/form/Form';
@@ -27,7 +27,7 @@ export function NewPurchaseForm({basket, scanned, onSaved}: Props): ReactNode {
   const currency = useCurrency();
   const today = useToday();
   const rooms = useRoomChoices();
-  const schema = useMemo(() => purchaseFormSchema(currency), [currency]);
+  const schema = purchaseFormSchema(currency);
   const items = basket?.items ?? [];
   const [initialValues] = useState(() =>
     likelyPurchase(activeHousehold(app.getState()), today, basket),

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
-import {FieldRow} from '../../components/form/FieldRow';
-import {TextField} from '../../components/form/TextField';
+import {FieldRow} from '../../../components/form/FieldRow';
+import {TextField} from '../../../components/form/TextField';
 
 /** The fields that onboarding and the room form share. */
 export function RoomBasicsFields(): ReactNode {
