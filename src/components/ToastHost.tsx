@@ -1,5 +1,6 @@
 import {makeStyles} from '@rneui/themed';
 import type {ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
@@ -10,6 +11,9 @@ import {Row} from './Row';
 import {toastFailure, type ToastOptions} from './toast';
 import {Touchable} from './Touchable';
 import {usePageMargins} from './usePagePadding';
+
+/** On a screen narrower than this, at normal text size, the words need its space. */
+const WIDTH_FOR_ADD_BUTTON = 260;
 
 const config: ToastConfig = {
   // The library only slides a toast away, which would leave Undo within a
@@ -36,6 +40,8 @@ function ToastBar({
   hide,
 }: ToastConfigParams<ToastOptions>): ReactNode {
   const styles = useStyles();
+  const {width, fontScale} = useWindowDimensions();
+  const fitsBesideButton = width / fontScale >= WIDTH_FOR_ADD_BUTTON;
 
   function undo(): void {
     hide();
@@ -43,7 +49,7 @@ function ToastBar({
   }
 
   return (
-    <Row style={styles.bar}>
+    <Row style={[styles.bar, fitsBesideButton && styles.besideButton]}>
       <AppText color="onToast" style={styles.message}>
         {text1}
       </AppText>
@@ -70,12 +76,12 @@ const useStyles = makeStyles(({colors}) => ({
     alignContent: 'center',
     rowGap: 0,
     minHeight: sizes.addButton,
-    marginLeft: sizes.padding,
-    marginRight: sizes.padding + sizes.addButton + sizes.gap,
+    marginHorizontal: sizes.padding,
     paddingHorizontal: sizes.padding,
     borderRadius: sizes.radius,
     backgroundColor: colors.toast,
   },
+  besideButton: {marginRight: sizes.padding + sizes.addButton + sizes.gap},
   message: {flexGrow: 1, flexBasis: '65%', paddingVertical: 8},
   undo: {alignItems: 'center', justifyContent: 'center'},
 }));

@@ -11,8 +11,8 @@ import {RuleError} from './ruleError';
 /** How many of the latest purchases make the usual price, since prices drift. */
 const USUAL_PRICE_SAMPLE = 10;
 
-/** A date picker can be spun back past 1970, which no record can hold. */
-const EARLIEST_PURCHASE_DAY: Day = '2000-01-01';
+/** Well clear of 1970, before which no record can be dated. */
+export const EARLIEST_PURCHASE_DAY: Day = '2000-01-01';
 
 export interface NewPurchase {
   productId?: string;

@@ -66,11 +66,11 @@ export function Scanner({
   const problems = {
     refused: {
       message: 'Spareroll isn’t allowed to use the camera.',
-      action: {title: 'Open settings', onPress: openSettings},
+      action: {title: 'Open phone settings', onPress: openSettings},
     },
     failed: {
       message: 'The camera stopped. Another app may be using it.',
-      action: {title: 'Try again', onPress: () => setStatus('asking')},
+      action: {title: 'Retry', onPress: () => setStatus('asking')},
     },
     noCamera: {message: 'This phone has no camera to scan with.'},
   };

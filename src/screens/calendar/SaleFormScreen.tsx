@@ -33,15 +33,15 @@ export function SaleFormScreen({route}: ScreenProps<'SaleForm'>): ReactNode {
       <TextField
         name="store"
         label="Store"
-        icon="storefront-outline"
+        icon="store-outline"
         autoCapitalize="words"
       />
       <DateRangeFields />
-      <ProductField name="productId" label="Product" noneLabel="Any" />
+      <ProductField name="productId" label="Product" noneLabel="Any brand" />
       <PriceField
         name="salePrice"
         label="Sale price"
-        hint="Optional, for one pack. With a product, it shows what you save."
+        hint="For one pack, if known. With a product, it shows what you save."
       />
     </PlanForm>
   );

@@ -26,7 +26,7 @@ export function StockupFormScreen({
         note: stockup?.note ?? '',
       }}>
       <FieldRow>
-        <DateField name="date" label="Day" />
+        <DateField name="date" label="Date" />
         <TextField
           name="rolls"
           label="Rolls to buy"

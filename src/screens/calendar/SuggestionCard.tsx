@@ -47,7 +47,7 @@ export function SuggestionCard({household, onPlanned}: Props): ReactNode {
     run(app => {
       const onUndo = planSuggestedStockup(app);
       if (onUndo) {
-        showToast('Stock-up planned', {onUndo});
+        showToast('Stock-up planned.', {onUndo});
         onPlanned(day);
       }
     });

@@ -28,7 +28,7 @@ export function MemberSheet({householdId, member, onClose}: Props): ReactNode {
         setIsHandingOver(false),
       );
       onClose();
-      showToast(`${name} is now the owner`);
+      showToast(`${name} is now the owner.`);
     }
   }
 

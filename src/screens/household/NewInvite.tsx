@@ -33,7 +33,7 @@ export function NewInvite({householdId}: Props): ReactNode {
         tone="low"
         title="Couldn’t make an invite"
         hint={refusal}
-        action={{title: 'Try again', onPress: makeInvite}}
+        action={{title: 'Retry', onPress: makeInvite}}
       />
     );
   }

@@ -23,7 +23,7 @@ export function useMakePrivate(
       showToast('You have just become the owner. Hand over before you leave.');
     } else {
       makePrivate(app, sharing.householdId);
-      showToast('This home is now private');
+      showToast('This home is now private.');
     }
   };
 }

@@ -34,13 +34,13 @@ export function ProductFields({scannedBarcode, onScan}: Props): ReactNode {
         <TextField
           name="rollsPerPack"
           label="Rolls per pack"
-          icon="package-variant-closed"
+          icon="paper-roll-outline"
           inputMode="numeric"
         />
         <TextField
           name="sheetsPerRoll"
           label="Sheets per roll"
-          icon="paper-roll-outline"
+          icon="note-multiple-outline"
           inputMode="numeric"
         />
       </FieldRow>

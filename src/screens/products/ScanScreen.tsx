@@ -40,7 +40,7 @@ export function ScanScreen({
       <TextField
         name="barcode"
         label="Barcode"
-        hint="All the digits under the bars on the pack"
+        hint="All the digits under the bars on the pack."
         icon="barcode"
         inputMode="numeric"
         autoFocus={isTyping}

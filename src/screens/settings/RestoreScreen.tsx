@@ -44,7 +44,7 @@ export function RestoreScreen({navigation}: ScreenProps<'Restore'>): ReactNode {
   function restore(app: AppStore, chosen: Backup): Promise<void> {
     return track(async onProgress => {
       await restoreBackup(app, chosen, onProgress);
-      showToast('Backup restored');
+      showToast('Backup restored.');
       setIsRestored(true);
     });
   }

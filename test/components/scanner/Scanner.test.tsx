@@ -59,7 +59,7 @@ test('a refused camera links to the phone’s settings', async () => {
 
 test('the camera starts once it has been allowed in the phone’s settings', async () => {
   const {camera, system} = await openScanner({access: 'refused'});
-  await tap('Open settings');
+  await tap('Open phone settings');
   camera.access = 'granted';
   await settle(() => system.returnToApp());
   expect(screen.getByText('Aim here')).toBeOnTheScreen();
@@ -75,7 +75,7 @@ describe('a camera that stops', () => {
   test('can be tried again', async () => {
     const {camera} = await openScanner();
     await settle(() => camera.fail());
-    await tap('Try again');
+    await tap('Retry');
     expect(screen.getByText('Aim here')).toBeOnTheScreen();
   });
 });

@@ -131,7 +131,7 @@ describe('a stock-up', () => {
       addPlan(app, {type: 'stockup', date: '2027-03-10', rolls: 24}),
     );
 
-    await pick('Day', '2027-03-18');
+    await pick('Date', '2027-03-18');
     await tap('Save');
 
     expect(plans()).toMatchObject([{date: '2027-03-18', rolls: 24}]);

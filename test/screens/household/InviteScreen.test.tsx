@@ -72,9 +72,9 @@ test('offline, the screen says why there is no invite', async () => {
   await sees('This phone has no internet connection.');
 });
 
-test('Try again makes the invite once the phone is online', async () => {
+test('Retry makes the invite once the phone is online', async () => {
   const {services} = await openInvite({isOnline: false});
   await settle(() => services.network.setOnline(true));
-  await tap('Try again');
+  await tap('Retry');
   await seesLabel('Invite QR code');
 });

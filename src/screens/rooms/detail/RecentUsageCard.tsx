@@ -35,8 +35,9 @@ export function RecentUsageCard({room}: Props): ReactNode {
   return (
     <Card title={`Last ${DAYS} days`}>
       <AppText>
-        {total > 0 ? `${format.rolls(total)} used` : 'No rolls used'} since{' '}
-        {format.shortDay(days[0])}.
+        {total > 0
+          ? `${format.rolls(total)} used since ${format.shortDay(days[0])}.`
+          : 'No use logged.'}
       </AppText>
       {total > 0 && (
         <Chart

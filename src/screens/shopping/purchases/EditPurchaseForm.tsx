@@ -1,16 +1,10 @@
 import type {ReactNode} from 'react';
 import {DeleteButton} from '../../../components/DeleteButton';
-import {DateField} from '../../../components/form/DateField';
 import {Form} from '../../../components/form/Form';
 import {SubmitButton} from '../../../components/form/SubmitButton';
 import {Group} from '../../../components/Group';
 import {ListRow} from '../../../components/ListRow';
-import {
-  useApp,
-  useCurrency,
-  useHousehold,
-  useToday,
-} from '../../../context/AppContext';
+import {useApp, useCurrency, useHousehold} from '../../../context/AppContext';
 import {dayAt} from '../../../domain/days';
 import {receiptFormSchema} from '../../../domain/forms/shoppingForms';
 import {priceAsTyped} from '../../../domain/forms/typedNumbers';
@@ -18,6 +12,7 @@ import {purchaseTitle, type PurchaseEdits} from '../../../domain/purchases';
 import {deletePurchase, editPurchase} from '../../../store/purchaseActions';
 import type {Purchase} from '../../../types/records';
 import {rollsText} from '../../../utils/words';
+import {PurchaseDateField} from './PurchaseDateField';
 import {contentsText} from './purchaseText';
 import {ReceiptFields} from './ReceiptFields';
 
@@ -26,7 +21,6 @@ type Props = {purchase: Purchase; onSaved(): void};
 export function EditPurchaseForm({purchase, onSaved}: Props): ReactNode {
   const app = useApp();
   const currency = useCurrency();
-  const today = useToday();
   const contents = useHousehold(household => contentsText(household, purchase));
   const schema = receiptFormSchema(currency, purchase.pricePaid);
   const initialValues = {
@@ -50,7 +44,7 @@ export function EditPurchaseForm({purchase, onSaved}: Props): ReactNode {
         />
       </Group>
       <ReceiptFields bought={purchase} />
-      <DateField name="day" label="Date" latest={today} />
+      <PurchaseDateField />
       <SubmitButton />
       <DeleteButton
         noun="purchase"

@@ -1,6 +1,5 @@
 import {useState, type ReactNode} from 'react';
 import {Banner} from '../../../components/Banner';
-import {DateField} from '../../../components/form/DateField';
 import {Form} from '../../../components/form/Form';
 import {SubmitButton} from '../../../components/form/SubmitButton';
 import {useApp, useCurrency, useToday} from '../../../context/AppContext';
@@ -14,6 +13,7 @@ import {useRoomChoices} from '../useRoomChoices';
 import {buyWithFeedback} from './buyWithFeedback';
 import {DestinationField} from './DestinationField';
 import {PackFields} from './PackFields';
+import {PurchaseDateField} from './PurchaseDateField';
 
 type Props = {
   /** The items being checked off, if the purchase comes from the list. */
@@ -50,7 +50,7 @@ export function NewPurchaseForm({basket, scanned, onSaved}: Props): ReactNode {
         scanFor={basket ? 'checkOff' : 'purchase'}
         scanned={scanned}
       />
-      {!basket && <DateField name="day" label="Date" latest={today} />}
+      {!basket && <PurchaseDateField />}
       <DestinationField items={items} />
       <SubmitButton />
     </Form>
