@@ -34,6 +34,12 @@ body,
   scrollbar-width: none;
 }
 
+/* As on a phone: text shrinks only if told to, and then breaks long words. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+}
+
 /* Fields draw their own focus. */
 input:focus,
 textarea:focus {
