@@ -5,11 +5,13 @@ import {settingsSchema} from '../types/settings';
 import {groupBy} from '../utils/lists';
 import type {AppState, AppStore} from './appStore';
 import {finishDeletingAll} from './deleteAll';
+import {finishJournal} from './saving/journal';
 import {
   DELETING_ALL_KEY,
   FORMAT_KEY,
   householdIdIn,
   isDamagedKey,
+  isJournalKey,
   listingKey,
   SETTINGS_KEY,
 } from './saving/keys';
@@ -32,7 +34,14 @@ async function readState(app: AppStore): Promise<Partial<AppState>> {
     return {status: 'tooNew'};
   }
 
-  const keys = groupBy(await app.services.storage.getAllKeys(), isDamagedKey);
+  const storedKeys = await app.services.storage.getAllKeys();
+  const journalKeys = storedKeys.filter(isJournalKey);
+  if (journalKeys.length > 0) {
+    await finishJournal(app, journalKeys);
+    return readState(app);
+  }
+
+  const keys = groupBy(storedKeys, isDamagedKey);
   app.setState({damagedKeys: keys.get(true) ?? []});
   const settings = await readValues(app, [SETTINGS_KEY], settingsSchema);
   await app.sync.load(keys.get(false) ?? []);

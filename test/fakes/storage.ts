@@ -36,6 +36,9 @@ export class FakeStorage implements KeyValueStorage {
   }
 
   async setMany(entries: StorageEntries) {
+    if (Object.keys(entries).length > 999) {
+      throw new Error('Too many SQL variables');
+    }
     this.beginWrite();
     Object.assign(this.entries, entries);
     this.writes.push(entries);

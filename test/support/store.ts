@@ -2,6 +2,7 @@ import {dayAt} from '../../src/domain/days';
 import {countOf, eventsOf, logOf} from '../../src/domain/roomLog';
 import {createAppStore} from '../../src/store/appStore';
 import type {AppStore} from '../../src/store/appStore';
+import {commit} from '../../src/store/commit';
 import {addHousehold} from '../../src/store/householdActions';
 import {loadStoredData} from '../../src/store/load';
 import {activeHousehold, activeOutlook} from '../../src/store/selectors';
@@ -56,4 +57,15 @@ export function logDaily(app: TestStore, roomId: string, rollsByDay: number[]) {
       logUse(app, roomId, rolls);
     }
   });
+}
+
+/** Gives a room a history of that many events, which leave it empty. */
+export function addLongLog(app: AppStore, roomId: string, length: number) {
+  const events = Array.from({length}, (_, n) => ({
+    id: `${roomId}-${n}`,
+    roomId,
+    kind: 'use' as const,
+    delta: -1,
+  }));
+  commit(app, homeIn(app).id, {events});
 }

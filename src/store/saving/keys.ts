@@ -5,6 +5,7 @@ export const REMINDERS_KEY = 'reminders';
 export const DELETING_ALL_KEY = 'deletingAll';
 
 const HOUSEHOLDS = 'household';
+const JOURNAL = 'journal/';
 const DAMAGED = '#damaged-';
 
 /** Every key of a household starts with this. */
@@ -31,6 +32,15 @@ export function recordPrefix(householdId: string): string {
 /** Followed by `<room id>/<page number>`. Holds that page's events. */
 export function logPrefix(householdId: string): string {
   return `${householdPrefix(householdId)}log/`;
+}
+
+/** Holds part of a large save until all of it is in place. */
+export function journalKey(part: number): string {
+  return JOURNAL + part;
+}
+
+export function isJournalKey(key: string): boolean {
+  return key.startsWith(JOURNAL) && !isDamagedKey(key);
 }
 
 /** Where the copy of an unreadable value is kept. */

@@ -1,4 +1,5 @@
 import type {KeyValueStorage, StorageEntries} from '../../types/services';
+import {saveWhole} from './journal';
 
 const RETRY_DELAY = 3000;
 
@@ -7,7 +8,7 @@ const RETRY_DELAY = 3000;
  * works and holds back the rest, so storage never skips an action.
  */
 export interface WriteQueue {
-  /** Resolves once the entries are stored. */
+  /** Resolves once the entries are stored. A kill leaves all of them or none. */
   save(entries: StorageEntries): Promise<void>;
   remove(keys: string[]): Promise<void>;
   /** Also removes matching keys that earlier writes in the queue will add. */
@@ -52,7 +53,7 @@ export function createWriteQueue(
   }
 
   return {
-    save: entries => enqueue(() => storage.setMany(entries)),
+    save: entries => enqueue(() => saveWhole(storage, entries)),
     remove: keys => enqueue(() => storage.removeMany(keys)),
     removeWhere: matches =>
       enqueue(async () => {
