@@ -8,7 +8,8 @@ import {throwForUser} from '../sync/problems';
 import type {SharedHousehold} from '../sync/sharedHousehold';
 import {isSharingKey} from '../sync/storageKeys';
 import {CloudError} from '../types/cloud';
-import type {AppStore} from './appStore';
+import type {Link} from '../types/sharing';
+import type {AppState, AppStore} from './appStore';
 import {requireHousehold} from './commit';
 import {changeSettings} from './settingsActions';
 
@@ -35,11 +36,13 @@ export function shareHousehold(
 }
 
 /** Gives the text for the QR code or a message. It holds the household's key. */
-export function createInvite(
+export async function createInvite(
   app: AppStore,
   householdId: string,
 ): Promise<string> {
-  return invite(app.sync, requireShared(app, householdId)).catch(throwForUser);
+  const shared = requireShared(app, householdId);
+  checkNoRemovalWaits(shared.link);
+  return invite(app.sync, shared).catch(throwForUser);
 }
 
 /** Refuses text that is no whole invite, without asking the server. */
@@ -96,9 +99,10 @@ export async function handOver(
   householdId: string,
   uid: string,
 ): Promise<void> {
-  const {serverId} = requireShared(app, householdId).link;
+  const {link} = requireShared(app, householdId);
+  checkNoRemovalWaits(link);
   const {cloud} = await app.sync.connection.signIn().catch(throwForUser);
-  await cloud.transferOwnership(serverId, uid).catch(throwForUser);
+  await cloud.transferOwnership(link.serverId, uid).catch(throwForUser);
 }
 
 /**
@@ -109,6 +113,21 @@ export function makePrivate(app: AppStore, householdId: string): void {
   const shared = app.sync.shared.get(householdId);
   if (shared) {
     app.sync.leave(shared.link.serverId);
+  }
+}
+
+/** Someone who agreed to leave has not agreed to stop sharing for everyone. */
+export function checkNotMadeOwner(
+  app: AppStore,
+  householdId: string,
+  whenAsked: AppState,
+): void {
+  const before = whenAsked.sharing.get(householdId);
+  const now = app.getState().sharing.get(householdId);
+  if (before && now && !isOwner(before) && isOwner(now)) {
+    throw new RuleError(
+      'You have just become the owner. Hand over before you leave.',
+    );
   }
 }
 
@@ -128,6 +147,15 @@ export function retrySync(app: AppStore, householdId: string): void {
   shared.report({problem: undefined});
   shared.retrier.start();
   app.sync.connection.reconnect();
+}
+
+/** The removal would void a new invite, and a former owner could not finish it. */
+function checkNoRemovalWaits({removingUids}: Link): void {
+  if (removingUids.length > 0) {
+    throw new RuleError(
+      'A member is still being removed. Try again after the next sync.',
+    );
+  }
 }
 
 function requireShared(app: AppStore, householdId: string): SharedHousehold {

@@ -1,11 +1,13 @@
 import {forgetHousehold} from '../../src/store/householdActions';
 import {
+  handOver,
   isPendingLeaveKey,
   leaveAllHouseholds,
 } from '../../src/store/sharingActions';
 import {logUse} from '../../src/store/stockActions';
+import {CloudError} from '../../src/types/cloud';
 import {eventually} from '../support/sharing/eventually';
-import {holdsKeys, phonesOnFakeServer} from '../support/sharing/family';
+import {phonesOnFakeServer} from '../support/sharing/family';
 import type {Phone} from '../support/sharing/phone';
 
 const {annAndBen, invitedBy} = phonesOnFakeServer();
@@ -57,6 +59,34 @@ test('a member cannot remove someone else', async () => {
   expect(() => ben.remove(ann)).toThrow(
     'Only the owner of the household can do this.',
   );
+});
+
+describe('until the server has heard of a removal', () => {
+  async function annRemovingCat() {
+    const {ann, ben} = await annAndBen();
+    const cat = await invitedBy(ann, 'Cat');
+    jest
+      .spyOn(ann.cloud, 'removeMember')
+      .mockRejectedValue(new CloudError('unreachable'));
+    ann.remove(cat);
+    return {ann, ben};
+  }
+
+  test('no invite is made, as the removal would void it', async () => {
+    const {ann} = await annRemovingCat();
+    await expect(ann.invite()).rejects.toThrow(
+      'A member is still being removed. Try again after the next sync.',
+    );
+  });
+
+  test('the owner cannot hand over, which would drop the removal', async () => {
+    const {ann, ben} = await annRemovingCat();
+    await expect(
+      handOver(ann.app, ann.home.id, ben.sharing.uid!),
+    ).rejects.toThrow(
+      'A member is still being removed. Try again after the next sync.',
+    );
+  });
 });
 
 test('a removed member keeps their name in the history', async () => {

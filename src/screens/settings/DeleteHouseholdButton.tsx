@@ -1,18 +1,17 @@
 import type {ReactNode} from 'react';
 import {Button} from '../../components/Button';
 import {showToast} from '../../components/toast';
-import {useAskToDelete} from '../../components/useAskToDelete';
 import {useApp} from '../../context/AppContext';
 import {detailsOf} from '../../domain/household';
 import {forgetHousehold} from '../../store/householdActions';
 import type {Household} from '../../types/household';
-import {sharingWarnings} from './sharingWarnings';
+import {useAskToDeleteHomes} from './useAskToDeleteHomes';
 
 type Props = {household: Household};
 
 export function DeleteHouseholdButton({household}: Props): ReactNode {
   const app = useApp();
-  const askToDelete = useAskToDelete();
+  const askToDelete = useAskToDeleteHomes();
   const {name} = detailsOf(household);
 
   function remove(): void {
@@ -21,11 +20,12 @@ export function DeleteHouseholdButton({household}: Props): ReactNode {
   }
 
   function ask(): void {
-    const message = [
-      'Its rooms, history, purchases and products go from this phone. This can’t be undone.',
-      ...sharingWarnings(app.getState(), [household]),
-    ].join('\n\n');
-    askToDelete({title: `Delete “${name}”?`, message}, remove);
+    const question = {
+      title: `Delete “${name}”?`,
+      message:
+        'Its rooms, history, purchases and products go from this phone. This can’t be undone.',
+    };
+    askToDelete([household], question, remove);
   }
 
   return (

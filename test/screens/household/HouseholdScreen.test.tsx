@@ -180,4 +180,14 @@ describe('a member', () => {
     await tap('Leave household');
     await seesLabel('Ben (you), Owner');
   });
+
+  test('who becomes the owner while asked to delete all data deletes nothing', async () => {
+    const {app, ann, cloud} = await openAsMember();
+    await openTab('Settings');
+    await tap('Delete all data');
+    await settle(() => handOver(ann.app, ann.home.id, cloud.uid!));
+    await tap('Delete');
+    await sees('You have just become the owner. Hand over before you leave.');
+    expect(app.getState().households.size).toBe(1);
+  });
 });
