@@ -5,7 +5,7 @@ import {familyOnScreen, sees, until} from '../../support/sharing/screens';
 import {itemsIn, listedIn} from '../../support/shopping';
 import {openTab, settle, tap} from '../../support/user';
 
-const {openAsMember} = familyOnScreen();
+const {openAsMember, openAsOwnerWithBen} = familyOnScreen();
 
 /** Ben, on screen, has joined Ann's household, whose main bath is low. */
 async function openBensList() {
@@ -35,6 +35,19 @@ test('someone else’s claim shows with their name', async () => {
   const {ann} = await openBensList();
   await settle(() => claimItem(ann.app, itemsIn(ann.app)[0], ann.sharing.uid));
   await sees('Ann is buying this');
+});
+
+test('the claim of someone who has left lapses', async () => {
+  const {ben} = await openAsOwnerWithBen();
+  const [loo] = ben.home.rooms.keys();
+  await settle(() => logUse(ben.app, loo, 6));
+  await settle(() => claimItem(ben.app, itemsIn(ben.app)[0], ben.sharing.uid));
+  await openTab('List');
+  await sees('Ben is buying this');
+
+  await settle(() => ben.leave());
+
+  await sees("I'm buying this");
 });
 
 test('the history says who bought it', async () => {

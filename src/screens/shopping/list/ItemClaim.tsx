@@ -3,11 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {PillButton} from '../../../components/PillButton';
 import {Row} from '../../../components/Row';
-import {
-  useAction,
-  useAppState,
-  useHousehold,
-} from '../../../context/AppContext';
+import {useAction, useAppState} from '../../../context/AppContext';
 import {sizes} from '../../../context/theme';
 import type {ListItem} from '../../../domain/listItems';
 import {claimItem} from '../../../store/listActions';
@@ -19,7 +15,7 @@ type Props = {item: ListItem};
 /** In a shared household, says who is buying an item so that two people don't. */
 export function ItemClaim({item}: Props): ReactNode {
   const run = useAction();
-  const claim = useHousehold(household => claimText(household, item));
+  const claim = useAppState(state => claimText(activeSharing(state), item));
   const me = useAppState(state => {
     const sharing = activeSharing(state);
     return sharing?.phase === 'member' ? sharing.uid : undefined;

@@ -3,6 +3,7 @@ import {PillButton} from '../../../components/PillButton';
 import {useAction} from '../../../context/AppContext';
 import type {Basket} from '../../../domain/basket';
 import {activeHousehold} from '../../../store/selectors';
+import {activeSharing} from '../../../store/sharingSelectors';
 import {listAsText} from './listText';
 
 type Props = {baskets: Basket[]};
@@ -12,7 +13,12 @@ export function ShareListButton({baskets}: Props): ReactNode {
 
   function share(): void {
     run(app => {
-      const text = listAsText(activeHousehold(app.getState()), baskets);
+      const state = app.getState();
+      const text = listAsText(
+        activeHousehold(state),
+        baskets,
+        activeSharing(state),
+      );
       return app.services.shareSheet.shareText(text);
     });
   }

@@ -3,6 +3,7 @@ import {detailsOf} from '../../../domain/household';
 import type {ListItem} from '../../../domain/listItems';
 import {productTitle} from '../../../domain/products';
 import type {Household} from '../../../types/household';
+import type {Sharing} from '../../../types/sharing';
 import {rollsText} from '../../../utils/words';
 import {packsText} from '../purchases/purchaseText';
 
@@ -30,23 +31,25 @@ export function coverageText({
   return `${amount} ${packs === 1 ? 'covers' : 'cover'} it`;
 }
 
+/** A claim lapses once its maker is out, as nobody else can take it back. */
 export function claimText(
-  household: Household,
+  sharing: Sharing | undefined,
   {claimedBy}: ListItem,
 ): string | undefined {
-  if (!claimedBy) {
-    return undefined;
-  }
-  const name = household.members.get(claimedBy)?.displayName ?? 'Someone';
-  return `${name} is buying this`;
+  const member = sharing?.members.find(({uid}) => uid === claimedBy);
+  return member && `${member.displayName ?? 'Someone'} is buying this`;
 }
 
 /** For someone who doesn't have the app. */
-export function listAsText(household: Household, baskets: Basket[]): string {
+export function listAsText(
+  household: Household,
+  baskets: Basket[],
+  sharing: Sharing | undefined,
+): string {
   const paragraphs = baskets.map(basket =>
     [
       `${basketTitle(basket)}: ${amountText(basket)}`,
-      ...basket.items.map(item => itemLine(household, item)),
+      ...basket.items.map(item => itemLine(sharing, item)),
     ].join('\n'),
   );
   const heading = `Toilet paper for ${detailsOf(household).name}`;
@@ -59,8 +62,8 @@ function amountText({product, packs, rollsNeeded}: Basket): string {
     : rollsText(rollsNeeded);
 }
 
-function itemLine(household: Household, item: ListItem): string {
+function itemLine(sharing: Sharing | undefined, item: ListItem): string {
   const line = `- ${item.title}: ${rollsText(item.rollsNeeded)}`;
-  const claim = claimText(household, item);
+  const claim = claimText(sharing, item);
   return claim ? `${line} (${claim})` : line;
 }
