@@ -42,7 +42,18 @@ export function watchReminders(app: AppStore): () => void {
 
 function inputsOf(state: AppState): unknown[] {
   const {status, households, settings, today, notificationPermission} = state;
-  return [status, households, settings, today, notificationPermission];
+  return [
+    status,
+    households,
+    settings,
+    today,
+    notificationPermission,
+    isReadingBacklog(state),
+  ];
+}
+
+function isReadingBacklog({sharing}: AppState): boolean {
+  return [...sharing.values()].some(({progress}) => progress !== undefined);
 }
 
 async function replan(
@@ -51,6 +62,10 @@ async function replan(
 ): Promise<ReminderPlan | undefined> {
   if (app.getState().status !== 'ready') {
     return undefined;
+  }
+  // Part-way through, a room can be as low as it was a year ago.
+  if (isReadingBacklog(app.getState())) {
+    return known;
   }
   const previous = known ?? (await startOver(app));
   const now = app.services.clock.now();

@@ -1,4 +1,5 @@
 import {toChange} from '../../src/store/commit';
+import {editRoom} from '../../src/store/roomActions';
 import {logUse} from '../../src/store/stockActions';
 import {sealChanges} from '../../src/sync/crypto/parcels';
 import type {FakeCloud} from '../fakes/cloud';
@@ -9,6 +10,7 @@ import {
   phonesOnFakeServer,
 } from '../support/sharing/family';
 import type {Phone} from '../support/sharing/phone';
+import {addLongLog} from '../support/store';
 
 const {newPhone, annSharing, annAndBen, invitedBy} = phonesOnFakeServer();
 
@@ -36,6 +38,21 @@ test("another phone's log replans this phone's reminders", async () => {
   await eventually(async () =>
     expect(await ben.device.reminders.pendingIds()).not.toEqual([]),
   );
+});
+
+test('a room that was low only part-way through a backlog gets no reminder', async () => {
+  const {ann, bath} = await annSharing();
+  addLongLog(ann.app, bath, 300);
+  await ann.reaches('synced');
+  editRoom(ann.app, bath, {archived: true});
+  await ann.reaches('synced');
+  const ben = await newPhone('Ben');
+  const schedule = jest.spyOn(ben.device.reminders, 'schedule');
+
+  await ben.join(await ann.invite());
+  await allAgree(ann, ben);
+
+  expect(schedule).not.toHaveBeenCalled();
 });
 
 test('a parcel that appears behind the cursor is still read', async () => {
