@@ -2,6 +2,7 @@ import {v4 as newId} from 'uuid';
 import {contentsAsChanges, type Contents} from '../domain/contents';
 import {DETAILS_ID, detailsOf, emptyHousehold} from '../domain/household';
 import {applyChanges} from '../domain/merge';
+import {RuleError} from '../domain/ruleError';
 import {FORMAT_VERSION, type Draft, type Unstamped} from '../types/change';
 import type {Details} from '../types/records';
 import type {StorageEntries} from '../types/services';
@@ -69,8 +70,14 @@ export function editHousehold(
   householdId: string,
   edits: Partial<Pick<Details, 'name' | 'currency'>>,
 ): void {
-  const details = detailsOf(requireHousehold(app, householdId));
-  commit(app, householdId, {records: [{...details, ...edits}]});
+  const household = requireHousehold(app, householdId);
+  // Its stand-in name and currency would replace the real ones on every phone.
+  if (household.details.size === 0 && app.getState().sharing.has(householdId)) {
+    throw new RuleError(
+      'This home has not arrived yet. Try again once it has synced.',
+    );
+  }
+  commit(app, householdId, {records: [{...detailsOf(household), ...edits}]});
 }
 
 /** Removes a household from this phone. A shared one is first made private. */

@@ -1,9 +1,6 @@
-import {contentsOf} from '../domain/contents';
-import {yieldToScreen} from '../utils/slices';
 import type {Account} from './connection';
 import {newKeyring} from './crypto/keyring';
 import {sealProfile} from './crypto/profiles';
-import {packContents} from './packing';
 import type {SharedHousehold} from './sharedHousehold';
 import {loadKeyring, saveKeyring} from './storedKeyring';
 
@@ -19,20 +16,10 @@ export async function finishCreating(
   const keyring = saved ?? newKeyring();
   await saveKeyring(keychain, serverId, keyring, saved);
   await cloud.createHousehold(serverId, sealProfile(keyring, uid, displayName));
-  await queueContents(shared);
+  await shared.outbox.addWholeHousehold();
   await shared.updateLink({
     phase: 'member',
     uid,
     members: [{uid, role: 'owner', joinedAt: clock.now(), displayName}],
   });
-}
-
-async function queueContents(shared: SharedHousehold): Promise<void> {
-  const {host, link, outbox} = shared;
-  const contents = contentsOf(host.household(link.householdId));
-  for (const change of packContents(contents)) {
-    await host.writes.save(outbox.entryFor(change));
-    outbox.add(change);
-    await yieldToScreen();
-  }
 }

@@ -7,7 +7,7 @@ import {finishLeaving, leaveSchema} from './leaving';
 import {isOwner} from './links';
 import {Retrier} from './retrier';
 import {SharedHousehold} from './sharedHousehold';
-import {isSharingKey, sharingKey} from './storageKeys';
+import {isSharingKey, serverIdIn, sharingKey} from './storageKeys';
 
 /** A join or a leave that is being finished in the background. */
 interface Errand {
@@ -31,22 +31,29 @@ export class SyncEngine {
 
   /** Must finish before the first tap, which has to find its outbox. */
   async load(storedKeys: string[]): Promise<void> {
+    // A start that failed is tried again, and may have left errands running.
+    this.stop();
     const keysOf = (part: 'link' | 'join' | 'leave'): string[] =>
       storedKeys.filter(key => isSharingKey(key, part));
     const leaves = await this.host.read(keysOf('leave'), leaveSchema);
     const links = await this.host.read(keysOf('link'), linkSchema);
     const joins = await this.host.read(keysOf('join'), joinSchema);
     const isKept = ({serverId}: {serverId: string}): boolean =>
-      !leaves.has(sharingKey(serverId, 'leave'));
+      !storedKeys.includes(sharingKey(serverId, 'leave'));
 
     for (const link of [...links.values()].filter(isKept)) {
       this.add(link);
     }
     for (const join of [...joins.values()].filter(isKept)) {
-      this.addErrand('join', join.serverId, () => resumeJoin(this, join));
+      this.addErrand('join', join.serverId, signal =>
+        resumeJoin(this, join, signal),
+      );
     }
-    for (const leave of leaves.values()) {
-      this.addErrand('leave', leave.serverId, () => finishLeaving(this, leave));
+    for (const key of keysOf('leave')) {
+      const serverId = serverIdIn(key);
+      // Even an unreadable leave says that this phone is out.
+      const leave = leaves.get(key) ?? {serverId, isForEveryone: false};
+      this.addErrand('leave', serverId, () => finishLeaving(this, leave));
     }
   }
 
@@ -122,10 +129,10 @@ export class SyncEngine {
   private addErrand(
     kind: Errand['kind'],
     serverId: string,
-    work: () => Promise<void>,
+    work: (signal: AbortSignal) => Promise<void>,
   ): Retrier {
     const retrier = new Retrier(async signal => {
-      await work();
+      await work(signal);
       if (!signal.aborted) {
         this.errands.delete(serverId);
         await this.dropUnusedAccount();

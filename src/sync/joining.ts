@@ -8,7 +8,7 @@ import type {Keyring} from './crypto/keyring';
 import {sealProfile} from './crypto/profiles';
 import type {SyncEngine} from './engine';
 import {isShutOut, linkEntry, newLink} from './links';
-import {sharingKey} from './storageKeys';
+import {sharingKey, sharingPrefix} from './storageKeys';
 import {eraseKeyring, loadKeyring, saveKeyring} from './storedKeyring';
 
 /** Stored before the server is asked. The invite's key goes in the keychain. */
@@ -33,10 +33,12 @@ export async function join(
   engine.joiningIds.add(serverId);
   const intent = {serverId, code, epoch, displayName};
   try {
+    await removeLeftovers(engine, serverId);
     await writes.save({[sharingKey(serverId, 'join')]: JSON.stringify(intent)});
     const keyring = newKeyring(invite);
     await saveKeyring(services.keychain, serverId, keyring);
-    return await redeem(engine, intent, keyring);
+    const uid = await redeem(engine, intent, keyring);
+    return await startAsMember(engine, intent, uid);
   } finally {
     await forgetJoin(engine, serverId);
   }
@@ -46,12 +48,18 @@ export async function join(
 export async function resumeJoin(
   engine: SyncEngine,
   intent: Join,
+  signal: AbortSignal,
 ): Promise<void> {
   const {keychain} = engine.host.services;
   const keyring = await loadKeyring(keychain, intent.serverId);
   try {
-    if (keyring?.keys.has(intent.epoch)) {
-      await redeem(engine, intent, keyring);
+    if (keyring?.keys.has(intent.epoch) && !isIn(engine, intent.serverId)) {
+      const uid = await redeem(engine, intent, keyring);
+      // All data may have been deleted while the server was answering.
+      if (signal.aborted) {
+        return;
+      }
+      await startAsMember(engine, intent, uid);
     }
   } catch (error) {
     if (!failedWith(error, ...REFUSALS)) {
@@ -77,6 +85,18 @@ function requireNotIn(engine: SyncEngine, serverId: string): void {
   }
 }
 
+/** A link that became unreadable leaves a cursor, which would skip the history. */
+async function removeLeftovers(
+  engine: SyncEngine,
+  serverId: string,
+): Promise<void> {
+  const {host} = engine;
+  if (!engine.withServerId(serverId)) {
+    await host.writes.remove(await host.storedKeys(sharingPrefix(serverId)));
+  }
+}
+
+/** Gives the uid that the server let in. */
 async function redeem(
   engine: SyncEngine,
   {serverId, code, displayName}: Join,
@@ -85,25 +105,33 @@ async function redeem(
   const {cloud, uid} = await engine.connection.signIn();
   const profile = sealProfile(keyring, uid, displayName);
   await cloud.redeemInvite(serverId, code, profile);
-  const membership = {phase: 'member', uid, displayName} as const;
+  return uid;
+}
 
-  // A phone that was shut out carries on with its copy and its outbox.
+/** A phone that was shut out carries on with its copy and its stored outbox. */
+async function startAsMember(
+  engine: SyncEngine,
+  {serverId, displayName}: Join,
+  uid: string,
+): Promise<string> {
+  const {host} = engine;
   const known = engine.withServerId(serverId);
-  if (known) {
-    await known.retrier.stop();
-    await known.updateLink(membership);
-    known.retrier.start();
-    return known.link.householdId;
-  }
-
-  const link = newLink({...membership, serverId, householdId: newId()});
-  const saved = engine.host.addEmptyHousehold(
-    link.householdId,
-    linkEntry(link),
-  );
+  const householdId = known?.link.householdId ?? newId();
+  const link = newLink({
+    householdId,
+    serverId,
+    uid,
+    displayName,
+    phase: 'member',
+  });
+  // Replaced, because a send that was made under a lost account never settles.
+  known?.close();
+  const saved = known
+    ? host.writes.save(linkEntry(link))
+    : host.addEmptyHousehold(householdId, linkEntry(link));
   engine.add(link).retrier.start();
   await saved;
-  return link.householdId;
+  return householdId;
 }
 
 async function forgetJoin(engine: SyncEngine, serverId: string): Promise<void> {

@@ -1,9 +1,12 @@
+import {contentsOf} from '../domain/contents';
 import {changeSchema} from '../types/change';
 import type {Change} from '../types/change';
 import {failedWith} from '../types/cloud';
 import type {StorageEntries} from '../types/services';
+import type {Link} from '../types/sharing';
+import {yieldToScreen} from '../utils/slices';
 import type {SyncHost} from './host';
-import {packChanges} from './packing';
+import {packChanges, packContents} from './packing';
 import {sharingKey} from './storageKeys';
 
 /** A way to the server under the current key. */
@@ -23,16 +26,23 @@ export class Outbox {
 
   constructor(
     private readonly host: SyncHost,
-    serverId: string,
+    private readonly ids: Pick<Link, 'householdId' | 'serverId'>,
     private readonly onChange: () => void,
   ) {
-    this.prefix = sharingKey(serverId, 'outbox/');
+    this.prefix = sharingKey(ids.serverId, 'outbox/');
   }
 
   async load(): Promise<void> {
     const keys = await this.host.storedKeys(this.prefix);
     const stored = await this.host.read(keys, changeSchema);
     stored.forEach(change => this.waiting.set(change.id, change));
+    if (stored.size < keys.length) {
+      // Whatever an unreadable entry added is also in the household.
+      await this.addWholeHousehold();
+      await this.host.writes.remove(
+        keys.filter(key => !this.waiting.has(key.slice(this.prefix.length))),
+      );
+    }
   }
 
   /** To be stored in the same transaction as the change itself. */
@@ -45,6 +55,15 @@ export class Outbox {
     this.waiting.set(change.id, change);
     this.onChange();
     this.sendAll();
+  }
+
+  async addWholeHousehold(): Promise<void> {
+    const contents = contentsOf(this.host.household(this.ids.householdId));
+    for (const change of packContents(contents)) {
+      await this.host.writes.save(this.entryFor(change));
+      this.add(change);
+      await yieldToScreen();
+    }
   }
 
   setRoute(route: Route | undefined): void {

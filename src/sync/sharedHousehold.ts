@@ -28,11 +28,15 @@ export class SharedHousehold {
     private readonly connection: Connection,
     public link: Link,
   ) {
-    this.outbox = new Outbox(host, link.serverId, () => this.publish());
+    this.outbox = new Outbox(host, link, () => this.publish());
     this.inbox = new Inbox(host, link);
   }
 
-  updateLink(edits: Partial<Link>): Promise<void> {
+  async updateLink(edits: Partial<Link>): Promise<void> {
+    // An attempt that is still winding down must not bring the old link back.
+    if (this.isClosed) {
+      return;
+    }
     this.link = {...this.link, ...edits};
     const saved = this.host.writes.save(linkEntry(this.link));
     this.publish();

@@ -13,6 +13,10 @@ export function sharingKey(serverId: string, part: Part): string {
   return sharingPrefix(serverId) + part;
 }
 
+export function serverIdIn(key: string): string {
+  return key.split('/')[1];
+}
+
 export function isSharingKey(key: string, part: Part): boolean {
   return key.startsWith('sharing/') && key.endsWith(`/${part}`);
 }

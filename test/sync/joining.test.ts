@@ -1,7 +1,9 @@
 import {detailsOf} from '../../src/domain/household';
-import {addHousehold} from '../../src/store/householdActions';
+import {addHousehold, editHousehold} from '../../src/store/householdActions';
 import {retrySync, shareHousehold} from '../../src/store/sharingActions';
+import {deleteAllData} from '../../src/store/deleteAll';
 import {logUse} from '../../src/store/stockActions';
+import {eventually} from '../support/sharing/eventually';
 import {allAgree, phonesOnFakeServer} from '../support/sharing/family';
 import {homeIn, openHome} from '../support/store';
 
@@ -94,6 +96,37 @@ describe('joining', () => {
     await allAgree(ann, ben);
 
     expect([...ann.home.rooms.keys()]).toEqual([bath]);
+  });
+
+  test('refuses to edit a home that has not arrived, which would rename it for all', async () => {
+    const {ben, invite} = await benWithInvite();
+    jest.spyOn(ben.cloud, 'watchParcels').mockReturnValue(() => {});
+
+    const id = await ben.join(invite);
+
+    expect(() => editHousehold(ben.app, id, {currency: 'EUR'})).toThrow(
+      'This home has not arrived yet. Try again once it has synced.',
+    );
+  });
+
+  test('that was resumed adds no home once all data is deleted', async () => {
+    const {ben, invite} = await benWithInvite();
+    // Clearing leftovers, the intent, and then the two keys.
+    ben.process.killAfterStep(4);
+    ben.join(invite);
+    await eventually(() => expect(ben.process.isKilled).toBe(true));
+    let answer = () => {};
+    const redeemInvite = jest
+      .spyOn(ben.cloud, 'redeemInvite')
+      .mockReturnValue(new Promise(resolve => (answer = resolve)));
+    await ben.restart();
+    await eventually(() => expect(redeemInvite).toHaveBeenCalled());
+
+    await deleteAllData(ben.app);
+    answer();
+
+    await eventually(() => expect(ben.sharingKeys).toEqual([]));
+    expect(ben.app.getState().households.size).toBe(0);
   });
 
   test('makes one household of a code that is scanned twice at once', async () => {

@@ -5,7 +5,12 @@ import {EmptyState} from '../../components/EmptyState';
 import {Group} from '../../components/Group';
 import {RadioRow} from '../../components/RadioRow';
 import {usePagePadding} from '../../components/usePagePadding';
-import {useApp, useCurrency, useHouseholdId} from '../../context/AppContext';
+import {
+  useAction,
+  useCurrency,
+  useHouseholdId,
+  useServices,
+} from '../../context/AppContext';
 import {sizes} from '../../context/theme';
 import {currencyName, findCurrencies} from '../../domain/currencies';
 import type {ScreenProps} from '../../navigation/types';
@@ -15,15 +20,18 @@ import {SearchBox} from './SearchBox';
 export function CurrencyScreen({
   navigation,
 }: ScreenProps<'Currency'>): ReactNode {
-  const app = useApp();
+  const run = useAction();
+  const {locale} = useServices();
   const padding = usePagePadding();
   const householdId = useHouseholdId();
   const currency = useCurrency();
   const [search, setSearch] = useState('');
 
   function choose(code: string): void {
-    editHousehold(app, householdId, {currency: code});
-    navigation.popTo('Tabs');
+    run(app => {
+      editHousehold(app, householdId, {currency: code});
+      navigation.popTo('Tabs');
+    });
   }
 
   return (
@@ -39,7 +47,7 @@ export function CurrencyScreen({
         </AppText>
       </View>
       <FlatList
-        data={findCurrencies(search, [currency, app.services.locale.currency])}
+        data={findCurrencies(search, [currency, locale.currency])}
         keyExtractor={code => code}
         renderItem={({item: code}) => (
           <Group>

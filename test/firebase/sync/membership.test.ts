@@ -2,6 +2,7 @@ import {signOut} from 'firebase/auth';
 import {handOver} from '../../../src/store/sharingActions';
 import {isOwner} from '../../../src/store/sharingSelectors';
 import {logUse} from '../../../src/store/stockActions';
+import {backgroundWork} from '../../support/runningStore';
 import {eventually} from '../../support/sharing/eventually';
 import {allAgree, holdsKeys} from '../../support/sharing/family';
 import {phonesOnEmulators} from '../support/phones';
@@ -71,6 +72,20 @@ test('a phone that lost its account sends its logs after a new invite', async ()
   const {ann, ben, bath} = await annAndBen();
   await signOut(ben.cloud.clients!.auth);
   logUse(ben.app, bath);
+  await ben.reaches('needsInvite');
+
+  await ben.join(await ann.invite());
+
+  await ann.shows(bath, 9);
+});
+
+test('a log that was on its way when the account was lost is sent after a new invite', async () => {
+  const {ann, ben, bath} = await annAndBen();
+  ben.setOnline(false);
+  logUse(ben.app, bath);
+  await backgroundWork();
+  await signOut(ben.cloud.clients!.auth);
+  ben.setOnline(true);
   await ben.reaches('needsInvite');
 
   await ben.join(await ann.invite());
