@@ -20,6 +20,8 @@ export class Outbox {
   readonly waiting = new Map<string, Change>();
   /** Refused by the server. They wait again whenever the route changes. */
   readonly refused = new Map<string, Change>();
+  /** Resolves once all that can be sent for now has been. */
+  idle = Promise.resolve();
   private readonly prefix: string;
   private route?: Route;
   private isSending = false;
@@ -54,7 +56,7 @@ export class Outbox {
   add(change: Change): void {
     this.waiting.set(change.id, change);
     this.onChange();
-    this.sendAll();
+    this.startSending();
   }
 
   async addWholeHousehold(): Promise<void> {
@@ -71,14 +73,17 @@ export class Outbox {
     this.refused.forEach(change => this.waiting.set(change.id, change));
     this.refused.clear();
     this.onChange();
-    this.sendAll();
+    this.startSending();
+  }
+
+  private startSending(): void {
+    if (!this.isSending) {
+      this.idle = this.sendAll();
+    }
   }
 
   /** One parcel at a time. Offline it stays pending, so none is sent twice. */
   private async sendAll(): Promise<void> {
-    if (this.isSending) {
-      return;
-    }
     this.isSending = true;
     while (this.route && this.waiting.size > 0) {
       const [pack] = packChanges(this.waiting.values());

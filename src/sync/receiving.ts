@@ -12,8 +12,14 @@ const CHARACTERS_PER_SLICE = 20_000;
 
 /** Reads all that is new since the cursor, and then keeps listening. */
 export async function startReceiving(session: Session): Promise<void> {
-  const {cloud, shared, serverId} = session;
   const pagedIds = await readLongBacklog(session);
+  // A listener that starts during this phone's own write can stay unconfirmed.
+  // Not awaited, as a write stays pending for as long as the phone is offline.
+  session.shared.outbox.idle.then(() => listenForParcels(session, pagedIds));
+}
+
+function listenForParcels(session: Session, pagedIds: Set<string>): void {
+  const {cloud, shared, serverId} = session;
   session.listen<Parcel[]>(
     observer => cloud.watchParcels(serverId, since(session), observer),
     async parcels => {

@@ -9,7 +9,9 @@ import {
   getDocs,
   getFirestore,
   query,
+  serverTimestamp,
   setLogLevel,
+  updateDoc,
   where,
   writeBatch,
 } from 'firebase/firestore/lite';
@@ -56,6 +58,12 @@ async function storedIn(path: string, ...filters: QueryConstraint[]) {
 
 export const changesOf = (serverId: string) =>
   storedIn(`households/${serverId}/changes`);
+
+/** Writes to one of a household's changes, and alters nothing that a phone reads. */
+export async function touchAChange(serverId: string) {
+  const [path] = Object.keys(await changesOf(serverId));
+  await updateDoc(doc(admin, path), {touchedAt: serverTimestamp()});
+}
 
 export const invitesTo = (serverId: string) =>
   storedIn('invites', where('householdId', '==', serverId));

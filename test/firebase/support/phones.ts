@@ -5,6 +5,10 @@ import {connectToEmulators} from '../../../dev/emulatorsClient';
 import {createFirebaseCloud} from '../../../src/services/firebase/cloud';
 import type {FirebaseClients} from '../../../src/services/firebase/cloud';
 import {phonesOn} from '../../support/sharing/family';
+import type {Phone} from '../../support/sharing/phone';
+import {touchAChange} from './database';
+
+const NUDGE_INTERVAL = 5000;
 
 /** The app's real Firebase code. Only the saved account outlasts a restart. */
 class EmulatorAccess {
@@ -35,6 +39,21 @@ class EmulatorAccess {
   }
 }
 
+/**
+ * The emulator can miss a write that lands while a listener is starting, until
+ * the next write. A test that has run for a while is given one.
+ */
+function nudgeEmulator(phones: Phone[]) {
+  const serverIds = phones.flatMap(phone => phone.sharing?.serverId ?? []);
+  return Promise.allSettled([...new Set(serverIds)].map(touchAChange));
+}
+
 export function phonesOnEmulators() {
-  return phonesOn(() => new EmulatorAccess());
+  const family = phonesOn(() => new EmulatorAccess());
+  let timer: NodeJS.Timeout;
+  beforeEach(() => {
+    timer = setInterval(() => nudgeEmulator(family.phones), NUDGE_INTERVAL);
+  });
+  afterEach(() => clearInterval(timer));
+  return family;
 }

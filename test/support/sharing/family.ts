@@ -47,7 +47,7 @@ export function phonesOn<Access extends CloudAccess>(newAccess: () => Access) {
     return {ann, ben: await invitedBy(ann, 'Ben'), bath};
   }
 
-  return {newPhone, annAlone, annSharing, invitedBy, annAndBen};
+  return {phones, newPhone, annAlone, annSharing, invitedBy, annAndBen};
 }
 
 /** The phones of each test share one new fake server. */
