@@ -1,8 +1,9 @@
-import type {ReactNode} from 'react';
+import {useLayoutEffect, type ReactNode} from 'react';
 import {FlatList} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {CloseScreen} from '../../components/CloseScreen';
+import {headerEditButton} from '../../components/headerEditButton';
 import {usePagePadding} from '../../components/usePagePadding';
 import {useHousehold} from '../../context/AppContext';
 import {purchasesByProduct} from '../../domain/purchases';
@@ -11,6 +12,7 @@ import {PurchaseCard} from '../shopping/purchases/PurchaseCard';
 import {ProductSummary} from './ProductSummary';
 
 export function ProductDetailScreen({
+  navigation,
   route,
 }: ScreenProps<'ProductDetail'>): ReactNode {
   const {productId} = route.params;
@@ -19,6 +21,15 @@ export function ProductDetailScreen({
   const history = useHousehold(
     ({purchases}) => purchasesByProduct(purchases).get(productId) ?? [],
   );
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: headerEditButton('Edit product', () =>
+        navigation.navigate('ProductForm', {productId}),
+      ),
+    });
+  }, [navigation, productId]);
+
   if (!product) {
     return <CloseScreen />;
   }

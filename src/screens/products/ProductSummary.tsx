@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -6,8 +5,6 @@ import {Card} from '../../components/Card';
 import {Group} from '../../components/Group';
 import {GroupTitle} from '../../components/GroupTitle';
 import {ListRow} from '../../components/ListRow';
-import {PillButton} from '../../components/PillButton';
-import {Row} from '../../components/Row';
 import {useCurrency, useFormat, useToday} from '../../context/AppContext';
 import {sizes} from '../../context/theme';
 import {dayAt} from '../../domain/days';
@@ -25,29 +22,18 @@ import {packText} from './productText';
 type Props = {product: Product; history: Purchase[]};
 
 export function ProductSummary({product, history}: Props): ReactNode {
-  const navigation = useNavigation();
   return (
     <View style={styles.summary}>
       <Card>
-        <Row>
-          <View style={styles.titles}>
-            <AppText role="heading" variant="title">
-              {productTitle(product)}
-            </AppText>
-            <AppText color="secondaryText">{packText(product)}</AppText>
-            {!!product.barcode && (
-              <AppText color="secondaryText">Barcode {product.barcode}</AppText>
-            )}
-          </View>
-          <PillButton
-            icon="pencil-outline"
-            title="Edit"
-            label="Edit product"
-            onPress={() =>
-              navigation.navigate('ProductForm', {productId: product.id})
-            }
-          />
-        </Row>
+        <View>
+          <AppText role="heading" variant="title">
+            {productTitle(product)}
+          </AppText>
+          <AppText color="secondaryText">{packText(product)}</AppText>
+          {!!product.barcode && (
+            <AppText color="secondaryText">Barcode {product.barcode}</AppText>
+          )}
+        </View>
       </Card>
       <PriceRows product={product} history={history} />
       <GroupTitle>Price history</GroupTitle>
@@ -98,5 +84,4 @@ function PriceRows({product, history}: Props): ReactNode {
 
 const styles = StyleSheet.create({
   summary: {gap: sizes.gap},
-  titles: {flexGrow: 1, flexBasis: '60%'},
 });

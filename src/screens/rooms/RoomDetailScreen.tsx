@@ -1,6 +1,6 @@
 import {useLayoutEffect, type ReactNode} from 'react';
 import {Banner} from '../../components/Banner';
-import {IconButton} from '../../components/IconButton';
+import {headerEditButton} from '../../components/headerEditButton';
 import {useAction, useRoomOutlook} from '../../context/AppContext';
 import type {ScreenProps} from '../../navigation/types';
 import {unarchiveRoom} from './archiving';
@@ -24,7 +24,9 @@ export function RoomDetailScreen({
       title: room?.name ?? 'Room',
       headerRight:
         room &&
-        editButton(() => navigation.navigate('RoomForm', {roomId: room.id})),
+        headerEditButton('Edit room', () =>
+          navigation.navigate('RoomForm', {roomId: room.id}),
+        ),
     });
   }, [navigation, room]);
 
@@ -52,16 +54,5 @@ export function RoomDetailScreen({
       )}
       <RecentUsageCard room={room} />
     </HistoryList>
-  );
-}
-
-function editButton(onPress: () => void): () => ReactNode {
-  return () => (
-    <IconButton
-      icon="pencil-outline"
-      label="Edit room"
-      color="onPrimary"
-      onPress={onPress}
-    />
   );
 }

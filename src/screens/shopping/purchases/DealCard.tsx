@@ -38,8 +38,8 @@ export function DealCard({
       onPress={() => onPress()}>
       <Card>
         <View style={styles.content}>
-          <Row spread style={styles.row}>
-            <AppText variant="heading" style={styles.text}>
+          <Row style={[styles.row, styles.titleRow]}>
+            <AppText variant="heading" style={styles.title}>
               {title}
             </AppText>
             {price && <AppText variant="title">{price}</AppText>}
@@ -62,5 +62,7 @@ export function DealCard({
 const styles = StyleSheet.create({
   content: {gap: 2},
   row: {rowGap: 2},
+  titleRow: {alignItems: 'baseline'},
+  title: {flexGrow: 1, flexBasis: '65%'},
   text: {flexShrink: 1},
 });
