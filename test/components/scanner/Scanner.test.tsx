@@ -53,7 +53,7 @@ test('a camera with no torch has no button for it', async () => {
 
 test('a refused camera links to the phone’s settings', async () => {
   const {system} = await openScanner({access: 'refused'});
-  await tap('Open settings');
+  await tap('Open phone settings');
   expect(system.timesSettingsOpened).toBe(1);
 });
 
