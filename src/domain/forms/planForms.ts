@@ -15,7 +15,7 @@ export function saleFormSchema(
 ): z.ZodType<PlanFields<Sale>, TypedSale> {
   return z.object({
     type: z.literal('sale'),
-    store: textField(LIMITS.textLength, 'Enter the name of the store.'),
+    store: textField(LIMITS.nameLength, 'Enter the name of the store.'),
     productId: optionalField(z.string()),
     startDate: dayField,
     endDate: dayField,
