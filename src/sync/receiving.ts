@@ -13,7 +13,7 @@ const CHARACTERS_PER_SLICE = 20_000;
 /** Reads all that is new since the cursor, and then keeps listening. */
 export async function startReceiving(session: Session): Promise<void> {
   const pagedIds = await readLongBacklog(session);
-  // A listener that starts during this phone's own write can stay unconfirmed.
+  // Sending goes first, so that a first share is not echoed back while it uploads.
   // Not awaited, as a write stays pending for as long as the phone is offline.
   session.shared.outbox.idle.then(() => listenForParcels(session, pagedIds));
 }

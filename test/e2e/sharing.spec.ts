@@ -1,5 +1,7 @@
 import type {Page} from '@playwright/test';
 import {readFile} from 'node:fs/promises';
+import {allServerIds} from '../firebase/support/database';
+import {keepNudging} from '../firebase/support/nudge';
 import {hasEmulators} from './support/emulators';
 import {
   expect,
@@ -15,6 +17,12 @@ import {
 } from './support/phone';
 
 test.skip(!hasEmulators, 'Needs the emulators: use npm run test:e2e.');
+
+let stopNudging = () => {};
+test.beforeEach(() => {
+  stopNudging = keepNudging(allServerIds);
+});
+test.afterEach(() => stopNudging());
 
 /** Gives the message that holds the invite. The preview "sends" it as a file. */
 async function shareTenRolls(phone: Page) {

@@ -3,13 +3,14 @@ import {initializeApp} from 'firebase/app';
 import {
   collection,
   connectFirestoreEmulator,
+  deleteField,
   doc,
   documentId,
   getDoc,
   getDocs,
   getFirestore,
+  limit,
   query,
-  serverTimestamp,
   setLogLevel,
   updateDoc,
   where,
@@ -59,10 +60,18 @@ async function storedIn(path: string, ...filters: QueryConstraint[]) {
 export const changesOf = (serverId: string) =>
   storedIn(`households/${serverId}/changes`);
 
-/** Writes to one of a household's changes, and alters nothing that a phone reads. */
-export async function touchAChange(serverId: string) {
-  const [path] = Object.keys(await changesOf(serverId));
-  await updateDoc(doc(admin, path), {touchedAt: serverTimestamp()});
+/** Writes to a document, and alters nothing. */
+export const touch = (path: string) =>
+  updateDoc(doc(admin, path), {noSuchField: deleteField()});
+
+export async function touchOneOf(collectionPath: string) {
+  const [path] = Object.keys(await storedIn(collectionPath, limit(1)));
+  await touch(path);
+}
+
+export async function allServerIds() {
+  const {docs} = await getDocs(collection(admin, 'households'));
+  return docs.map(household => household.id);
 }
 
 export const invitesTo = (serverId: string) =>

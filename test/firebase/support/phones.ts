@@ -5,10 +5,7 @@ import {connectToEmulators} from '../../../dev/emulatorsClient';
 import {createFirebaseCloud} from '../../../src/services/firebase/cloud';
 import type {FirebaseClients} from '../../../src/services/firebase/cloud';
 import {phonesOn} from '../../support/sharing/family';
-import type {Phone} from '../../support/sharing/phone';
-import {touchAChange} from './database';
-
-const NUDGE_INTERVAL = 5000;
+import {keepNudging} from './nudge';
 
 /** The app's real Firebase code. Only the saved account outlasts a restart. */
 class EmulatorAccess {
@@ -39,21 +36,11 @@ class EmulatorAccess {
   }
 }
 
-/**
- * The emulator can miss a write that lands while a listener is starting, until
- * the next write. A test that has run for a while is given one.
- */
-function nudgeEmulator(phones: Phone[]) {
-  const serverIds = phones.flatMap(phone => phone.sharing?.serverId ?? []);
-  return Promise.allSettled([...new Set(serverIds)].map(touchAChange));
-}
-
 export function phonesOnEmulators() {
   const family = phonesOn(() => new EmulatorAccess());
-  let timer: NodeJS.Timeout;
-  beforeEach(() => {
-    timer = setInterval(() => nudgeEmulator(family.phones), NUDGE_INTERVAL);
-  });
-  afterEach(() => clearInterval(timer));
+  const stopNudging = keepNudging(async () =>
+    family.phones.flatMap(phone => phone.sharing?.serverId ?? []),
+  );
+  afterAll(stopNudging);
   return family;
 }
