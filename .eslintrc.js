@@ -61,7 +61,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   ignorePatterns: ['build/', 'functions/lib/', '!.*.js'],
-  rules: {'react/react-in-jsx-scope': 'off'},
+  rules: {'no-duplicate-imports': 'error', 'react/react-in-jsx-scope': 'off'},
   overrides: [
     {
       files: ['*.ts', '*.mts', '*.tsx'],

@@ -1,5 +1,4 @@
-import {CloudError} from '../types/cloud';
-import type {Cloud} from '../types/cloud';
+import {CloudError, type Cloud} from '../types/cloud';
 import type {Services} from '../types/services';
 
 export interface Account {

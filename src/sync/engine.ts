@@ -1,5 +1,4 @@
-import {linkSchema} from '../types/sharing';
-import type {Link} from '../types/sharing';
+import {linkSchema, type Link} from '../types/sharing';
 import {Connection} from './connection';
 import type {SyncHost} from './host';
 import {joinSchema, resumeJoin} from './joining';

@@ -1,5 +1,10 @@
-import {CloudError, failedWith} from '../types/cloud';
-import type {CloudHousehold, CloudMember, Membership} from '../types/cloud';
+import {
+  CloudError,
+  failedWith,
+  type CloudHousehold,
+  type CloudMember,
+  type Membership,
+} from '../types/cloud';
 import {sealChanges} from './crypto/parcels';
 import {openProfile, sealProfile} from './crypto/profiles';
 import {completeKeyring, makeRotation} from './crypto/rotation';

@@ -1,6 +1,5 @@
 import {contentsOf} from '../domain/contents';
-import {changeSchema} from '../types/change';
-import type {Change} from '../types/change';
+import {changeSchema, type Change} from '../types/change';
 import {failedWith} from '../types/cloud';
 import type {StorageEntries} from '../types/services';
 import type {Link} from '../types/sharing';

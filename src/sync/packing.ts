@@ -1,7 +1,6 @@
 import {encodedLength} from '@stablelib/utf8';
 import type {Contents} from '../domain/contents';
-import {FORMAT_VERSION} from '../types/change';
-import type {Change} from '../types/change';
+import {FORMAT_VERSION, type Change} from '../types/change';
 
 /** Well within the server's 256 kB, as a parcel is opened without a pause. */
 const BYTES_PER_PARCEL = 80_000;

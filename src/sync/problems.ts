@@ -1,6 +1,5 @@
 import {RuleError} from '../domain/ruleError';
-import {CloudError} from '../types/cloud';
-import type {CloudFailure} from '../types/cloud';
+import {CloudError, type CloudFailure} from '../types/cloud';
 
 const MESSAGES: Record<CloudFailure, string> = {
   notSetUp: 'Sharing is not set up in this version of the app.',

@@ -2,8 +2,7 @@ import {failedWith} from '../types/cloud';
 import type {Account} from './connection';
 import {finishCreating} from './creating';
 import {followHousehold} from './following';
-import {Session} from './session';
-import type {Ending} from './session';
+import {Session, type Ending} from './session';
 import type {SharedHousehold} from './sharedHousehold';
 import {loadKeyring} from './storedKeyring';
 

@@ -1,6 +1,11 @@
 import {z} from 'zod';
-import {idSchema, recordSchema, usageEventSchema} from './records';
-import type {HouseholdRecord, UsageEvent} from './records';
+import {
+  idSchema,
+  recordSchema,
+  usageEventSchema,
+  type HouseholdRecord,
+  type UsageEvent,
+} from './records';
 
 /** Covers stored values, changes and backups. Raising it needs a migration. */
 export const FORMAT_VERSION = 1;

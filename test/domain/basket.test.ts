@@ -12,8 +12,7 @@ import {
   purchasesIn,
   tickFirstBasket,
 } from '../support/shopping';
-import {openHome, rollsIn} from '../support/store';
-import type {TestStore} from '../support/store';
+import {openHome, rollsIn, type TestStore} from '../support/store';
 
 let app: TestStore;
 const firstOneTap = () => oneTapPurchase(basketsIn(app)[0]);

@@ -3,8 +3,13 @@ import {deleteProduct} from '../../src/store/productActions';
 import {deleteRoom, editRoom} from '../../src/store/roomActions';
 import {countRolls, logRestock, logUse} from '../../src/store/stockActions';
 import {addLowBath, addSixPack, itemsIn, listedIn} from '../support/shopping';
-import {homeIn, openHome, passDays, restart} from '../support/store';
-import type {TestStore} from '../support/store';
+import {
+  homeIn,
+  openHome,
+  passDays,
+  restart,
+  type TestStore,
+} from '../support/store';
 
 let app: TestStore;
 

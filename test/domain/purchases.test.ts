@@ -1,9 +1,7 @@
-import {usualPricesOf} from '../../src/domain/purchases';
-import type {NewPurchase} from '../../src/domain/purchases';
+import {usualPricesOf, type NewPurchase} from '../../src/domain/purchases';
 import {addPurchase} from '../../src/store/purchaseActions';
 import {addLowBath, addSixPack, purchasesIn} from '../support/shopping';
-import {homeIn, openHome, passDays} from '../support/store';
-import type {TestStore} from '../support/store';
+import {homeIn, openHome, passDays, type TestStore} from '../support/store';
 
 let app: TestStore;
 let roomId: string;

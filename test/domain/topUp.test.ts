@@ -2,8 +2,7 @@ import {packsToBuy, suggestedMove} from '../../src/domain/topUp';
 import {addRoom, editRoom} from '../../src/store/roomActions';
 import {activeOutlook} from '../../src/store/selectors';
 import {addCloset, addLowBath} from '../support/shopping';
-import {openHome} from '../support/store';
-import type {TestStore} from '../support/store';
+import {openHome, type TestStore} from '../support/store';
 
 describe('packs to buy', () => {
   test('are rounded up to cover the need', () => {

@@ -1,11 +1,11 @@
-import {CloudError} from '../../src/types/cloud';
-import type {
-  CloudFailure,
-  CloudFunctions,
-  CloudHousehold,
-  Parcel,
-  Role,
-  Sealed,
+import {
+  CloudError,
+  type CloudFailure,
+  type CloudFunctions,
+  type CloudHousehold,
+  type Parcel,
+  type Role,
+  type Sealed,
 } from '../../src/types/cloud';
 import {createListeners} from './listeners';
 

@@ -10,8 +10,13 @@ import {addRoom} from '../../src/store/roomActions';
 import {recordPrefix} from '../../src/store/saving/keys';
 import {activeOutlook} from '../../src/store/selectors';
 import type {ShareOutcome} from '../../src/types/services';
-import {homeIn, openHome, openStore, restart} from '../support/store';
-import type {TestStore} from '../support/store';
+import {
+  homeIn,
+  openHome,
+  openStore,
+  restart,
+  type TestStore,
+} from '../support/store';
 
 function figuresOf(app: TestStore) {
   return {

@@ -6,8 +6,7 @@ import {FakeClock} from '../fakes/clock';
 import {fakeLocale} from '../fakes/locale';
 import {addPastPurchase} from '../support/history';
 import {addSixPack} from '../support/shopping';
-import {openHome} from '../support/store';
-import type {TestStore} from '../support/store';
+import {openHome, type TestStore} from '../support/store';
 import {describeInEachZone} from '../support/timeZone';
 
 /** A German phone, whose own numbers and dates must not reach the files. */

@@ -7,8 +7,8 @@ import {
   openHome,
   openStore,
   restart,
+  type TestStore,
 } from '../support/store';
-import type {TestStore} from '../support/store';
 
 /** Its rooms' logs fill more stored values than one transaction takes. */
 async function openGuestHouse() {

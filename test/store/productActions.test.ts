@@ -1,8 +1,7 @@
 import {productByBarcode} from '../../src/domain/products';
 import {deleteProduct, editProduct} from '../../src/store/productActions';
 import {addSixPack} from '../support/shopping';
-import {homeIn, openHome, restart} from '../support/store';
-import type {TestStore} from '../support/store';
+import {homeIn, openHome, restart, type TestStore} from '../support/store';
 
 let app: TestStore;
 let productId: string;

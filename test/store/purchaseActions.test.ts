@@ -17,8 +17,14 @@ import {
   listedIn,
   purchasesIn,
 } from '../support/shopping';
-import {homeIn, openHome, passDays, restart, rollsIn} from '../support/store';
-import type {TestStore} from '../support/store';
+import {
+  homeIn,
+  openHome,
+  passDays,
+  restart,
+  rollsIn,
+  type TestStore,
+} from '../support/store';
 import {describeInEachZone} from '../support/timeZone';
 
 let app: TestStore;

@@ -8,8 +8,7 @@ import {
 import {activeOutlook, householdsByName} from '../../src/store/selectors';
 import {logUse} from '../../src/store/stockActions';
 import {SAMPLE_BACKUP} from '../support/sampleBackup';
-import {homeIn, openStore, restart} from '../support/store';
-import type {TestStore} from '../support/store';
+import {homeIn, openStore, restart, type TestStore} from '../support/store';
 
 async function restoreSample(app: TestStore) {
   await restoreBackup(app, await readBackup(SAMPLE_BACKUP));

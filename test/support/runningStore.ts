@@ -3,8 +3,7 @@ import {createAppStore} from '../../src/store/appStore';
 import {addHousehold} from '../../src/store/householdActions';
 import {startApp} from '../../src/store/startApp';
 import {FakeClock} from '../fakes/clock';
-import {fakeServices} from '../fakes/services';
-import type {FakeServices} from '../fakes/services';
+import {fakeServices, type FakeServices} from '../fakes/services';
 import type {TestStore} from './store';
 
 const stops = new Map<TestStore, () => void>();

@@ -2,11 +2,9 @@ import {oneTapPurchase} from '../../src/domain/basket';
 import {newestPurchasesFirst} from '../../src/domain/purchases';
 import type {AppStore} from '../../src/store/appStore';
 import {activeItems, activeShoppingList} from '../../src/store/listSelectors';
-import {addProduct} from '../../src/store/productActions';
-import type {NewProduct} from '../../src/store/productActions';
+import {addProduct, type NewProduct} from '../../src/store/productActions';
 import {addPurchase} from '../../src/store/purchaseActions';
-import {addRoom} from '../../src/store/roomActions';
-import type {NewRoom} from '../../src/store/roomActions';
+import {addRoom, type NewRoom} from '../../src/store/roomActions';
 import {homeIn} from './store';
 
 /** Cloudsoft Quilted: 6 rolls of 200 sheets, usually 4.50. */

@@ -1,14 +1,12 @@
 import {dayAt} from '../../src/domain/days';
 import {countOf, eventsOf, logOf} from '../../src/domain/roomLog';
-import {createAppStore} from '../../src/store/appStore';
-import type {AppStore} from '../../src/store/appStore';
+import {createAppStore, type AppStore} from '../../src/store/appStore';
 import {commit} from '../../src/store/commit';
 import {addHousehold} from '../../src/store/householdActions';
 import {loadStoredData} from '../../src/store/load';
 import {activeHousehold, activeOutlook} from '../../src/store/selectors';
 import {logUse} from '../../src/store/stockActions';
-import {fakeServices} from '../fakes/services';
-import type {FakeServices} from '../fakes/services';
+import {fakeServices, type FakeServices} from '../fakes/services';
 
 export type TestStore = AppStore & {services: FakeServices};
 

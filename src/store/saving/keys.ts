@@ -9,7 +9,7 @@ const JOURNAL = 'journal/';
 const DAMAGED = '#damaged-';
 
 /** Every key of a household starts with this. */
-export function householdPrefix(householdId: string): string {
+function householdPrefix(householdId: string): string {
   return `${HOUSEHOLDS}/${householdId}/`;
 }
 

@@ -3,8 +3,12 @@ import {emptyHousehold} from '../../domain/household';
 import {mergeRecords} from '../../domain/merge';
 import {appendPages} from '../../domain/roomLog';
 import type {Household, RoomLog, Table} from '../../types/household';
-import {recordSchema, usageEventSchema} from '../../types/records';
-import type {HouseholdRecord, UsageEvent} from '../../types/records';
+import {
+  recordSchema,
+  usageEventSchema,
+  type HouseholdRecord,
+  type UsageEvent,
+} from '../../types/records';
 import type {AppStore} from '../appStore';
 import {logPrefix, recordPrefix} from './keys';
 import {readValues} from './readValues';

@@ -1,7 +1,6 @@
 import * as base64 from '@stablelib/base64';
 import nacl from 'tweetnacl';
-import {joinBytes} from './sealing';
-import type {Key} from './sealing';
+import {joinBytes, type Key} from './sealing';
 
 const {nonceLength, publicKeyLength} = nacl.box;
 

@@ -1,9 +1,8 @@
 import type {z} from 'zod';
 import type {Sealed} from '../../types/cloud';
-import {newKey, seal, unseal} from './sealing';
-import type {Key} from './sealing';
+import {newKey, seal, unseal, type Key} from './sealing';
 
-export const FIRST_EPOCH = 1;
+const FIRST_EPOCH = 1;
 
 /** One member's secrets for one household. */
 export interface Keyring {

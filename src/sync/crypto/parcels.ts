@@ -1,9 +1,7 @@
 import {z} from 'zod';
-import {changeSchema} from '../../types/change';
-import type {Change} from '../../types/change';
+import {changeSchema, type Change} from '../../types/change';
 import type {Sealed} from '../../types/cloud';
-import {sealWith, unsealWith} from './keyring';
-import type {Keyring} from './keyring';
+import {sealWith, unsealWith, type Keyring} from './keyring';
 
 // Compiled, because a backlog passes thousands of parcels through it.
 const contentsSchema = z.compile(

@@ -1,8 +1,7 @@
 import {z} from 'zod';
 import type {CloudMember, Sealed} from '../../types/cloud';
 import {publicKeyOf} from './grants';
-import {sealWith, unsealWith} from './keyring';
-import type {Keyring} from './keyring';
+import {sealWith, unsealWith, type Keyring} from './keyring';
 import {keySchema} from './sealing';
 
 const profileSchema = z.object({

@@ -15,8 +15,9 @@ import {
   updateDoc,
   where,
   writeBatch,
+  type DocumentData,
+  type QueryConstraint,
 } from 'firebase/firestore/lite';
-import type {DocumentData, QueryConstraint} from 'firebase/firestore/lite';
 import {EMULATED_PROJECT} from '../../../dev/emulatorsClient';
 import firebaseJson from '../../../firebase.json';
 

@@ -2,8 +2,10 @@ import {randomUUID} from 'node:crypto';
 import {deleteApp} from 'firebase/app';
 import {getReactNativePersistence} from 'firebase/auth';
 import {connectToEmulators} from '../../../dev/emulatorsClient';
-import {createFirebaseCloud} from '../../../src/services/firebase/cloud';
-import type {FirebaseClients} from '../../../src/services/firebase/cloud';
+import {
+  createFirebaseCloud,
+  type FirebaseClients,
+} from '../../../src/services/firebase/cloud';
 import {phonesOn} from '../../support/sharing/family';
 import {keepNudging} from './nudge';
 

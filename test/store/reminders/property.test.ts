@@ -9,8 +9,7 @@ import {
   launchHome,
   relaunch,
 } from '../../support/runningStore';
-import {rollsIn} from '../../support/store';
-import type {TestStore} from '../../support/store';
+import {rollsIn, type TestStore} from '../../support/store';
 import {AUCKLAND, BERLIN, HONOLULU, setTimeZone} from '../../support/timeZone';
 
 const MINUTES_A_DAY = 24 * 60;

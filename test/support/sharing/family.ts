@@ -3,8 +3,7 @@ import {addRoom} from '../../../src/store/roomActions';
 import {FakeCloud} from '../../fakes/cloud';
 import {FakeCloudServer} from '../../fakes/cloudServer';
 import {eventually} from './eventually';
-import {Phone} from './phone';
-import type {CloudAccess} from './phone';
+import {Phone, type CloudAccess} from './phone';
 
 /** Makes phones for the tests of a file, and switches them off after each. */
 export function phonesOn<Access extends CloudAccess>(newAccess: () => Access) {

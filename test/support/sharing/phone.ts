@@ -1,6 +1,5 @@
 import {contentsOf} from '../../../src/domain/contents';
-import {createAppStore} from '../../../src/store/appStore';
-import type {AppStore} from '../../../src/store/appStore';
+import {createAppStore, type AppStore} from '../../../src/store/appStore';
 import {
   createInvite,
   joinHousehold,

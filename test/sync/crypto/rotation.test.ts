@@ -1,6 +1,9 @@
 import {makeGrant, publicKeyOf} from '../../../src/sync/crypto/grants';
-import {newestKey, newKeyring} from '../../../src/sync/crypto/keyring';
-import type {Keyring} from '../../../src/sync/crypto/keyring';
+import {
+  newestKey,
+  newKeyring,
+  type Keyring,
+} from '../../../src/sync/crypto/keyring';
 import {sealProfile} from '../../../src/sync/crypto/profiles';
 import {completeKeyring, makeRotation} from '../../../src/sync/crypto/rotation';
 import {newKey, seal} from '../../../src/sync/crypto/sealing';
