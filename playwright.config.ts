@@ -1,6 +1,5 @@
 import {defineConfig} from '@playwright/test';
 import {launchOptions} from './test/e2e/support/chromium';
-import {hasEmulators} from './test/e2e/support/emulators';
 
 // Not the port of `npm run dev`, so that both can run at once.
 const port = process.env.PORT ?? '5174';
@@ -26,7 +25,7 @@ export default defineConfig({
   },
   webServer: {
     command: 'npx vite --config dev/vite.config.mts',
-    env: {PORT: port, VITE_EMULATORS: hasEmulators ? 'test' : ''},
+    env: {PORT: port, VITE_EMULATORS: 'test'},
     url: baseURL,
     timeout: 300_000,
   },

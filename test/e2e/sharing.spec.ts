@@ -2,7 +2,6 @@ import type {Page} from '@playwright/test';
 import {readFile} from 'node:fs/promises';
 import {allServerIds} from '../firebase/support/database';
 import {keepNudging} from '../firebase/support/nudge';
-import {hasEmulators} from './support/emulators';
 import {
   expect,
   expectRolls,
@@ -15,8 +14,6 @@ import {
   tap,
   test,
 } from './support/phone';
-
-test.skip(!hasEmulators, 'Needs the emulators: use npm run test:e2e.');
 
 let stopNudging = () => {};
 test.beforeEach(() => {
