@@ -6,11 +6,12 @@ import {activeHousehold} from './selectors';
 export {isOwner};
 
 export type SyncState =
-  'synced' | 'syncing' | 'offline' | 'needsInvite' | 'removed';
+  'synced' | 'syncing' | 'partial' | 'offline' | 'needsInvite' | 'removed';
 
 export const SYNC_STATE_TEXT: Record<SyncState, string> = {
   synced: 'Up to date',
   syncing: 'Syncing…',
+  partial: 'Partly synced',
   offline: 'Offline — will sync',
   needsInvite: 'Scan a new invite',
   removed: 'No longer shared with you',
@@ -28,6 +29,9 @@ export function syncStateOf(sharing: Sharing): SyncState {
   }
   if (problem) {
     return 'offline';
+  }
+  if (sharing.setAside > 0) {
+    return 'partial';
   }
   const isBusy =
     progress !== undefined || waiting > 0 || sharing.removingUids.length > 0;

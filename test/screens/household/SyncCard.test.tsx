@@ -74,10 +74,19 @@ test('Retry syncs at once', async () => {
   expect(screen.getByText('Up to date')).toBeOnTheScreen();
 });
 
-test('the card counts a change that cannot be read', async () => {
+async function receiveUnreadableChange() {
   const {ann, cloud} = await openAsMember();
   const damaged = {deviceId: 'other', epoch: 1, ciphertext: 'AAAA'};
   await settle(() => cloud.server.addParcel(ann.sharing.serverId, damaged));
+}
+
+test('the strip does not claim to be up to date while a change is set aside', async () => {
+  await receiveUnreadableChange();
+  await sees('Partly synced');
+});
+
+test('the card counts a change that cannot be read', async () => {
+  await receiveUnreadableChange();
   await openFromStrip();
   await sees(/^1 change set aside/);
 });
