@@ -4,7 +4,7 @@ import {chunk} from '../utils/lists';
 import {TABLE_NAMES, tableOf} from './household';
 import {eventsOf} from './roomLog';
 
-// Sized to fit a change into one storage call and one server document.
+// Sized to fit a change into one storage call.
 const RECORDS_PER_CHANGE = 150;
 const EVENTS_PER_CHANGE = 500;
 
@@ -24,16 +24,13 @@ export function contentsAsChanges(
   contents: Contents,
   newId: () => string,
 ): Change[] {
-  const asChange = (part: Partial<Contents>): Change => ({
-    version: FORMAT_VERSION,
-    id: newId(),
-    records: [],
-    events: [],
-    deletions: [],
-    ...part,
-  });
   return [
     ...chunk(contents.records, RECORDS_PER_CHANGE).map(records => ({records})),
     ...chunk(contents.events, EVENTS_PER_CHANGE).map(events => ({events})),
-  ].map(asChange);
+  ].map(part => changeAdding(part, newId()));
+}
+
+export function changeAdding(part: Partial<Contents>, id: string): Change {
+  const {records = [], events = []} = part;
+  return {version: FORMAT_VERSION, id, records, events, deletions: []};
 }

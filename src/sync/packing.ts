@@ -1,6 +1,6 @@
 import {encodedLength} from '@stablelib/utf8';
-import type {Contents} from '../domain/contents';
-import {FORMAT_VERSION, type Change} from '../types/change';
+import {changeAdding, type Contents} from '../domain/contents';
+import type {Change} from '../types/change';
 
 /** Well within the server's 256 kB, as a parcel is opened without a pause. */
 const BYTES_PER_PARCEL = 80_000;
@@ -12,25 +12,18 @@ export function packChanges(changes: Iterable<Change>): Iterable<Change[]> {
 
 /** Gives a whole household as changes that each fill one parcel. */
 export function* packContents(contents: Contents): Generator<Change, void> {
+  // Numbered, so that a second try replaces the outbox entries of the first.
   let count = 0;
-  const asChange = (part: Partial<Contents>): Change => ({
-    version: FORMAT_VERSION,
-    // Numbered, so that a second try replaces the outbox entries of the first.
-    id: `part-${count++}`,
-    records: [],
-    events: [],
-    deletions: [],
-    ...part,
-  });
+  const nextId = (): string => `part-${count++}`;
   for (const records of packBySize(
     contents.records,
     bytesIn,
     BYTES_PER_PARCEL,
   )) {
-    yield asChange({records});
+    yield changeAdding({records}, nextId());
   }
   for (const events of packBySize(contents.events, bytesIn, BYTES_PER_PARCEL)) {
-    yield asChange({events});
+    yield changeAdding({events}, nextId());
   }
 }
 
