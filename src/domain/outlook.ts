@@ -45,7 +45,7 @@ export const outlookOf = memoize((household: Household, day: Day): Outlook => {
   const dailyRate = sum(rooms.map(room => room.prediction.dailyRate));
   // A home with storage moves rolls around, so they all count as one stock.
   const rolls = hasStorage
-    ? pooledEstimateOf(rooms, today, away)
+    ? pooledEstimateOf(rooms, dailyRate, today, away)
     : sum(rooms.map(room => room.rollsLeft));
   const runOut = hasStorage
     ? runOutOf(rolls, dailyRate, today, away)

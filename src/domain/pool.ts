@@ -10,6 +10,7 @@ import type {RoomOutlook} from './outlook';
  */
 export function pooledEstimateOf(
   rooms: RoomOutlook[],
+  dailyRate: number,
   today: DayNumber,
   away: AwayDays,
 ): number {
@@ -27,7 +28,6 @@ export function pooledEstimateOf(
 
   // Rolls that were bought cannot have been used before they came.
   const bought = lastRollsBrought(rooms);
-  const dailyRate = sum(rooms.map(room => room.prediction.dailyRate));
   const leftOfBought = (bought?.delta ?? 0) - usedSince(bought?.at, dailyRate);
   return Math.min(inRooms, Math.max(afterFetching, leftOfBought, 0));
 }
