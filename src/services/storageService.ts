@@ -1,9 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import type {KeyValueStorage} from '../types/services';
+import {KEYS_PER_CALL, type KeyValueStorage} from '../types/services';
 import {chunk} from '../utils/lists';
-
-// Each key is a variable in one query, and SQLite before Android 12 takes 999.
-const KEYS_PER_CALL = 999;
 
 const database = createAsyncStorage('spareroll');
 

@@ -21,10 +21,13 @@ export interface Services {
 
 export type StorageEntries = Record<string, string>;
 
+/** Each key is a variable in one query, and SQLite before Android 12 takes no more. */
+export const KEYS_PER_CALL = 999;
+
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** One transaction of up to 999 entries: all are written, or none. */
+  /** One transaction of up to `KEYS_PER_CALL` entries: all are written, or none. */
   setMany(entries: StorageEntries): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }

@@ -1,11 +1,14 @@
 import {z} from 'zod';
-import type {KeyValueStorage, StorageEntries} from '../../types/services';
+import {
+  KEYS_PER_CALL,
+  type KeyValueStorage,
+  type StorageEntries,
+} from '../../types/services';
 import {chunk} from '../../utils/lists';
 import type {AppStore} from '../appStore';
 import {journalKey} from './keys';
 import {readValues} from './readValues';
 
-const ENTRIES_PER_TRANSACTION = 999;
 /** Keeps a part under 1 MB, even if each entry is a full page of events. */
 const ENTRIES_PER_PART = 50;
 
@@ -20,7 +23,7 @@ export async function saveWhole(
   entries: StorageEntries,
 ): Promise<void> {
   const pairs = Object.entries(entries);
-  if (pairs.length <= ENTRIES_PER_TRANSACTION) {
+  if (pairs.length <= KEYS_PER_CALL) {
     return storage.setMany(entries);
   }
   const parts = chunk(pairs, ENTRIES_PER_PART).map(Object.fromEntries);
