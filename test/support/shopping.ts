@@ -1,7 +1,8 @@
 import {oneTapPurchase} from '../../src/domain/basket';
 import {newestPurchasesFirst} from '../../src/domain/purchases';
+import {shoppingListOf} from '../../src/domain/shoppingList';
 import type {AppStore} from '../../src/store/appStore';
-import {activeItems, activeShoppingList} from '../../src/store/listSelectors';
+import {activeItems} from '../../src/store/listSelectors';
 import {addProduct, type NewProduct} from '../../src/store/productActions';
 import {addPurchase} from '../../src/store/purchaseActions';
 import {addRoom, type NewRoom} from '../../src/store/roomActions';
@@ -45,7 +46,7 @@ export const itemsIn = (app: AppStore) => activeItems(app.getState());
 export const listedIn = (app: AppStore) => itemsIn(app).map(item => item.title);
 
 export const basketsIn = (app: AppStore) =>
-  activeShoppingList(app.getState()).toBuy;
+  shoppingListOf(homeIn(app), app.getState().today).toBuy;
 
 export const purchasesIn = (app: AppStore) =>
   newestPurchasesFirst(homeIn(app).purchases);
